@@ -1,0 +1,17 @@
+const preset = require('jest-expo/jest-preset');
+
+// Local days matter to the rules, and in Japan they differ from UTC days for nine hours.
+process.env.TZ = 'Asia/Tokyo';
+
+const [ignored, ...alsoIgnored] = preset.transformIgnorePatterns;
+const esmPackages = 'tinybase|d3-|lucide-react-native|@shopify/flash-list|fast-check|pure-rand';
+
+module.exports = {
+  preset: 'jest-expo',
+  roots: ['<rootDir>/test'],
+  testMatch: ['**/*.test.ts?(x)'],
+  testTimeout: 120_000,
+  setupFiles: ['<rootDir>/test/support/setup.ts'],
+  transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+  transformIgnorePatterns: [ignored.replace('(?!(', `(?!(${esmPackages}|`), ...alsoIgnored],
+};

@@ -1,0 +1,26 @@
+/** A value that screens can follow. `get` returns the same object until the value changes. */
+export interface Observable<T> {
+  get(): T;
+  subscribe(onChange: () => void): () => void;
+}
+
+export interface Variable<T> extends Observable<T> {
+  set(value: T): void;
+}
+
+export function variable<T>(initial: T): Variable<T> {
+  let current = initial;
+  const listeners = new Set<() => void>();
+  return {
+    get: () => current,
+    set(value) {
+      if (Object.is(value, current)) return;
+      current = value;
+      listeners.forEach((listener) => listener());
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
