@@ -1,0 +1,40 @@
+// Prints the bank's trick scores, coverage and faults. A field's number narrows it to that field.
+import { loadBank } from '../src/bank/bank';
+import { content } from '../src/bank/content';
+import { FIELD_IDS } from '../src/domain/question';
+import { keyTerms, untaught } from './bank/coverage';
+import { fieldFaults } from './bank/fieldFaults';
+import { questionFaults } from './bank/questionFaults';
+import { asPercent, trickFaults, trickScores } from './bank/tricks';
+
+const bank = loadBank(content);
+const fieldIds = FIELD_IDS.filter((id) => String(id) === (process.argv[2] ?? String(id)));
+if (fieldIds.length === 0) throw new Error('Give a field from 1 to 6, or nothing for all six.');
+
+const groups = trickScores(bank.questions.filter(({ fieldId }) => fieldIds.includes(fieldId)));
+console.log('A trick picks the longest, least absolute, most hedged, least negative, most echoing');
+console.log('or most typical choice, and the reverse where the stem asks for the false statement.');
+console.table(
+  groups.map(({ group, size, limit, tricks: [best] }) => ({
+    group,
+    size,
+    'best trick': best?.trick,
+    score: asPercent(best?.score ?? 0),
+    limit: asPercent(limit),
+  })),
+);
+
+const terms = keyTerms(
+  bank.topics.filter((topic) => fieldIds.includes(topic.fieldId)).map(({ id }) => id),
+);
+const missing = untaught(terms, bank.questions);
+console.log(`Key terms taught: ${terms.length - missing.length} of ${terms.length}`);
+console.log(`Not taught: ${missing.join('、') || 'none'}`);
+
+const faults = [
+  ...questionFaults(bank).filter((fault) => fieldIds.some((id) => fault.includes(`f${id}-`))),
+  ...fieldIds.flatMap((id) => fieldFaults(bank, id)),
+  ...trickFaults(groups),
+];
+console.log([...faults, `${faults.length} faults`].join('\n'));
+process.exitCode = faults.length > 0 ? 1 : 0;
