@@ -4,7 +4,7 @@ const preset = require('jest-expo/jest-preset');
 process.env.TZ = 'Asia/Tokyo';
 
 const [ignored, ...alsoIgnored] = preset.transformIgnorePatterns;
-const esmPackages = 'tinybase|d3-|lucide-react-native|@shopify/flash-list|fast-check|pure-rand';
+const esmPackages = 'tinybase|d3-|lucide-react-native|fast-check|pure-rand';
 
 module.exports = {
   preset: 'jest-expo',

@@ -6,7 +6,7 @@ const POSITION =
   /上記|下記|前述|選択肢|[1-4一二三四](番目|つ目)の(記述|文)|いずれでもない|すべて正しい|[（(][ア-エA-D][）)]|(?<![\p{Script=Katakana}ー\w-])[ア-エA-D](は|が)(正|誤)|[③④]/u;
 
 const STEMS: Record<Form, RegExp> = {
-  term: /^[^\n]+か。$/,
+  term: /^[^\n]+。$/,
   blank: /^[^\n]*（　　）[^\n]*$/,
   'wrong-statement': /^[^\n]+最も不適切なものはどれか。$/,
   'right-statement': /^[^\n]+最も適切なものはどれか。$/,

@@ -1,0 +1,47 @@
+import * as v from 'valibot';
+
+import { InstantSchema, localDate, LocalDateSchema } from './calendar';
+import { ChoiceIndexSchema, QuestionIdSchema } from './question';
+import { SessionIdSchema, type Session } from './session';
+
+export const AttemptSchema = v.pipe(
+  v.object({
+    id: v.string(),
+    questionId: QuestionIdSchema,
+    sessionId: SessionIdSchema,
+    /** The bank's index of the choice, not the position at which it was shown. */
+    chosenIndex: ChoiceIndexSchema,
+    correct: v.boolean(),
+    unsure: v.boolean(),
+    answeredAt: InstantSchema,
+    /** Stored, since travel would change the day that `answeredAt` falls on. */
+    localDate: LocalDateSchema,
+  }),
+  v.check(({ id, sessionId, questionId }) => id === attemptId(sessionId, questionId)),
+);
+export type Attempt = v.InferOutput<typeof AttemptSchema>;
+
+/** A session asks a question once, so a save that is repeated cannot make a second attempt. */
+export function attemptId(sessionId: string, questionId: string): string {
+  return `${sessionId}:${questionId}`;
+}
+
+/**
+ * The attempt that a session's answer stands for, or null for a blank. A draft is answered when
+ * its verdict is given, at `now`, but belongs to the day on which it was written.
+ */
+export function attemptAt(session: Session, position: number, now: Date): Attempt | null {
+  const questionId = session.questionIds[position];
+  const chosenIndex = session.answers[position] ?? null;
+  if (questionId === undefined || chosenIndex === null) return null;
+  return {
+    id: attemptId(session.id, questionId),
+    questionId,
+    sessionId: session.id,
+    chosenIndex,
+    correct: chosenIndex === session.keys[position],
+    unsure: false,
+    answeredAt: now.toISOString(),
+    localDate: session.exam?.draftedOn[questionId] ?? localDate(now),
+  };
+}

@@ -1,0 +1,46 @@
+import type { Tables } from 'tinybase/store';
+
+import type { Services } from '../services/services';
+import { createActions, type Actions } from './actions';
+import { emptyHistory, readHistory, writeHistory, type History, type OnProgress } from './history';
+import { openStorage, type Storage } from './storage';
+import { createViews, type Views } from './views';
+
+export interface Records
+  extends Views, Actions, Pick<Storage, 'saveFault' | 'flush' | 'isSaved' | 'close'> {
+  exportHistory(onProgress: OnProgress): Promise<History>;
+  /** Applies all of it, or rejects and changes nothing. */
+  importHistory(history: History, onProgress?: OnProgress): Promise<void>;
+  /** Clears everything but the settings and the entitlement. */
+  reset(): Promise<void>;
+  /** What memory holds, saved or not, for a repair to carry over. */
+  rowsInMemory(): Tables;
+}
+
+/** Rejects, leaving the file as it is, unless the records can be read whole. */
+export async function openRecords(
+  services: Pick<Services, 'database' | 'now' | 'random'>,
+): Promise<Records> {
+  const database = await services.database.open();
+  try {
+    const storage = await openStorage(database);
+    const { store, saveFault, flush, isSaved, close, read, rewrite } = storage;
+    const views = createViews(store);
+    return {
+      ...views,
+      ...createActions(storage, views, services),
+      saveFault,
+      flush,
+      isSaved,
+      close,
+      exportHistory: (onProgress) => read((sql) => readHistory(sql, views, onProgress)),
+      importHistory: (history, onProgress) =>
+        rewrite((sql) => writeHistory(sql, history, onProgress)),
+      reset: () => rewrite((sql) => writeHistory(sql, emptyHistory(views.settings.get()))),
+      rowsInMemory: () => store.getTables(),
+    };
+  } catch (error) {
+    await database.closeAsync().catch(() => {});
+    throw error;
+  }
+}
