@@ -64,6 +64,7 @@ export function createStorefront({ purchases, entitlement, now }: StorefrontOpti
     const wasPremium = isPremium();
     const saved = entitlement.save(applyReport(entitlement.get(), report, now()));
     if (!wasPremium) reviseNotice(report);
+    else if (!isPremium()) update({ notice: null });
     return saved;
   }
 
