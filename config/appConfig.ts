@@ -9,6 +9,7 @@ import type { Variant } from './variant';
 
 const PLACEHOLDER_BUNDLE_ID = 'com.example.environmentexamquiz';
 const GOOGLE_AD_NETWORK = 'cstr6suwn9.skadnetwork';
+/** The consent SDK asks for this where releases are minified, as they are from Expo SDK 58. */
 const KEEP_CONSENT_SDK = '-keep class com.google.android.gms.internal.consent_sdk.** { *; }';
 
 export function appConfig(owner: Owner, variant: Variant): ExpoConfig {
@@ -17,6 +18,7 @@ export function appConfig(owner: Owner, variant: Variant): ExpoConfig {
     ...IDENTITY,
     platforms: ['ios', 'android'],
     icon: './assets/icon.png',
+    primaryColor: BRAND_GREEN,
     locales: { en: displayName(IDENTITY.name), ja: displayName(JAPANESE_NAME) },
     ios: {
       bundleIdentifier: bundleId(owner.ios.bundleId, variant),
@@ -42,7 +44,7 @@ function displayName(name: string): NonNullable<ExpoConfig['locales']>[string] {
   return { ios: { CFBundleDisplayName: name }, android: { app_name: name } };
 }
 
-/** The preview is a separate app, so that its pretend purchase never reaches the real one's data. */
+/** The preview is a separate app, so that the real one never inherits its pretend purchase. */
 function bundleId(ownersId: string | null, variant: Variant): string {
   const id = ownersId ?? PLACEHOLDER_BUNDLE_ID;
   return variant === 'preview' ? `${id}.preview` : id;

@@ -122,7 +122,7 @@ describe('premium arriving during the start stops it', () => {
   });
 });
 
-describe('on both platforms, scenario 24: an ad never gets in the way', () => {
+describe('scenario 24: an ad never gets in the way', () => {
   test('consent disallows ads, so the SDK is not initialised', async () => {
     const fake = createFakeAdLibrary();
     fake.AdsConsent.gatherConsent.mockResolvedValue(consent({ canRequestAds: false }));
