@@ -27,14 +27,14 @@ function svg({ size, scale, ground = 'none', stop = SIGNAL_YELLOW }: Drawing): s
     <mask id="cuts" maskUnits="userSpaceOnUse" x="-50" y="-50" width="100" height="100">
       <rect x="-50" y="-50" width="100" height="100" fill="white"/>
       <circle cx="22.6" cy="-22.6" r="10.4"/>
-      <path d="M-12.4 10.2 Q-4 0 7 -7 Q-2 2 -10.2 12.4Z"/>
+      <path d="M-10 10 Q-3.6 -0.4 8 -8 Q-0.6 2.6 -10 10Z"/>
     </mask>
     <rect x="-50" y="-50" width="100" height="100" fill="${ground}"/>
     <g transform="scale(${scale})">
       <g mask="url(#cuts)">
         <circle r="32" fill="none" stroke="white" stroke-width="7.5"/>
         <path d="M-13 13 C-22 -5 -8 -17 14 -14 C17 8 5 22 -13 13Z" fill="white"/>
-        <path d="M-23 23 L-12 12" stroke="white" stroke-width="3.6"/>
+        <path d="M-23 23 L-11 11" stroke="white" stroke-width="3.6"/>
       </g>
       <circle cx="22.6" cy="-22.6" r="7.4" fill="${stop}"/>
     </g>

@@ -16,7 +16,7 @@ export interface Access extends Bank, QuestionSource {
   premium: boolean;
   /** Every question, locked or not. */
   outline: readonly QuestionOutline[];
-  lockedCards: readonly Pick<Card, 'fieldId' | 'questionIds'>[];
+  lockedCards: readonly Pick<Card, 'questionIds'>[];
   allows(mode: Mode): boolean;
 }
 

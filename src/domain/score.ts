@@ -90,3 +90,15 @@ export function withMock(mocks: MockResult[], session: Session): MockResult[] {
   if (mode !== '90' || state !== 'finished' || !endedAt || questionIds.length === 0) return mocks;
   return [...mocks, { endedAt, ...totalOf(sessionScores(session)) }].slice(-MOCKS_PLOTTED);
 }
+
+/** A forecast takes a side only when its whole range lies on that side of the pass mark. */
+export function outlookOf({
+  low,
+  high,
+}: {
+  low: number;
+  high: number;
+}): 'above' | 'near' | 'below' {
+  if (low >= PASS_MARK) return 'above';
+  return high < PASS_MARK ? 'below' : 'near';
+}

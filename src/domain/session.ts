@@ -165,6 +165,13 @@ export function unanswered(session: Session, items: readonly SessionItem[]): Ses
   return items.filter(({ position }) => session.answers[position] === null);
 }
 
+/** Wrong answers. A blank was never an answer. */
+export function mistakes(session: Session, items: readonly SessionItem[]): SessionItem[] {
+  return items.filter(
+    ({ position }) => ![null, session.keys[position]].includes(session.answers[position]),
+  );
+}
+
 /** Ends a session. A question that it had to skip leaves it, and so does not count as a miss. */
 export function ended(session: Session, state: Ending, source: QuestionSource, now: Date): Session {
   const counts = session.questionIds.map((id, position) => {

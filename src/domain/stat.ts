@@ -61,3 +61,7 @@ export function canBeUnsure(stat: QuestionStat, sessionId: string): boolean {
 export function memoryIn(stats: Stats): (questionId: string) => Memory | null {
   return (questionId) => stats.get(questionId)?.memory ?? null;
 }
+
+export function flaggedIn(stats: Stats): string[] {
+  return [...stats.keys()].filter((id) => stats.get(id)?.flagged).sort();
+}

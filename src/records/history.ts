@@ -7,7 +7,7 @@ import { QuestionIdSchema } from '../domain/question';
 import { withMock } from '../domain/score';
 import { SessionSchema } from '../domain/session';
 import { SettingsSchema, type Settings } from '../domain/settings';
-import { UNSEEN, withAttempt, type Stats } from '../domain/stat';
+import { flaggedIn, UNSEEN, withAttempt, type Stats } from '../domain/stat';
 import { NO_STREAK, StreakSchema } from '../domain/streak';
 import { monthAfter, monthOf, type StudyDays, type StudyMonth } from '../domain/studyDays';
 import type { Sql } from './connection';
@@ -52,7 +52,7 @@ export function beyondAttempts(
 ): Pick<History, 'flagged' | 'studyDays'> {
   return {
     studyDays: [...days.values()].flatMap(Object.keys).sort(),
-    flagged: [...stats.keys()].filter((id) => stats.get(id)?.flagged).sort(),
+    flagged: flaggedIn(stats),
   };
 }
 

@@ -1,8 +1,7 @@
-import type { Tables } from 'tinybase/store';
-
 import type { Services } from '../services/services';
 import { createActions, type Actions } from './actions';
 import { emptyHistory, readHistory, writeHistory, type History, type OnProgress } from './history';
+import { moveToNewFile } from './repair';
 import { openStorage, type Storage } from './storage';
 import { createViews, type Views } from './views';
 
@@ -13,8 +12,8 @@ export interface Records
   importHistory(history: History, onProgress?: OnProgress): Promise<void>;
   /** Clears everything but the settings and the entitlement. */
   reset(): Promise<void>;
-  /** What memory holds, saved or not, for a repair to carry over. */
-  rowsInMemory(): Tables;
+  /** Moves the records, saved or not, out of a damaged file. They must then be opened again. */
+  repair(): Promise<void>;
 }
 
 /** Rejects, leaving the file as it is, unless the records can be read whole. */
@@ -37,7 +36,10 @@ export async function openRecords(
       importHistory: (history, onProgress) =>
         rewrite((sql) => writeHistory(sql, history, onProgress)),
       reset: () => rewrite((sql) => writeHistory(sql, emptyHistory(views.settings.get()))),
-      rowsInMemory: () => store.getTables(),
+      async repair() {
+        await moveToNewFile(database, services.database, store.getTables());
+        await database.closeAsync();
+      },
     };
   } catch (error) {
     await database.closeAsync().catch(() => {});

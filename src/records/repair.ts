@@ -1,7 +1,7 @@
 import type { Row, Tables } from 'tinybase/store';
 import * as v from 'valibot';
 
-import type { DatabaseFiles } from '../services/database';
+import type { Database, DatabaseFiles } from '../services/database';
 import { connect, inTransaction, type Sql } from './connection';
 import { beyondAttempts, writeHistory, type History } from './history';
 import { migrate } from './migrations';
@@ -44,10 +44,9 @@ async function salvageTable(sql: Sql, table: string): Promise<Map<string, Row>> 
 }
 
 async function salvage(
-  files: DatabaseFiles,
+  database: Database,
   inMemory: Tables,
 ): Promise<Map<string, Map<string, Row>>> {
-  const database = await files.open();
   const sql: Sql = (text, params = []) => database.getAllAsync(text, params);
   const tables = new Map<string, Map<string, Row>>();
   for (const name of [...LOADED_TABLES, ...LOG_TABLES]) {
@@ -56,7 +55,6 @@ async function salvage(
       rows.set(id, { ...rows.get(id), ...row });
     tables.set(name, rows);
   }
-  await database.closeAsync();
   return tables;
 }
 
@@ -64,8 +62,12 @@ async function salvage(
  * Moves every record that can still be read into a new file, with the totals rebuilt, and keeps the
  * damaged file. `inMemory` holds the rows of a running app, which may be newer than the file's.
  */
-export async function repairRecords(files: DatabaseFiles, inMemory: Tables = {}): Promise<void> {
-  const tables = await salvage(files, inMemory);
+export async function moveToNewFile(
+  damaged: Database,
+  files: DatabaseFiles,
+  inMemory: Tables,
+): Promise<void> {
+  const tables = await salvage(damaged, inMemory);
 
   function intact<T>(table: Table<T>): Map<string, T> {
     const records = new Map<string, T>();
@@ -99,4 +101,10 @@ export async function repairRecords(files: DatabaseFiles, inMemory: Tables = {})
       await writeHistory(sql, history);
     });
   });
+}
+
+/** Repairs records that could not be opened at all. */
+export async function repairRecords(files: DatabaseFiles): Promise<void> {
+  const damaged = await files.open();
+  await moveToNewFile(damaged, files, {}).finally(() => damaged.closeAsync());
 }

@@ -1,0 +1,8 @@
+import type { Notepad } from './testStore';
+
+export { services } from '../platform/browser/services';
+
+export const notepad: Notepad = {
+  read: () => localStorage.getItem('test-store'),
+  write: (text) => localStorage.setItem('test-store', text),
+};

@@ -1,0 +1,19 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { FileService } from '../../src/services/files';
+
+export const files: FileService = {
+  async share(name, parts) {
+    const file = new File(Paths.cache, name);
+    file.create({ overwrite: true });
+    for (const part of parts) file.write(part, { append: true });
+    await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  },
+  async pick() {
+    // Any type is offered, since a renamed backup no longer looks like JSON to the system.
+    const asset = (await getDocumentAsync()).assets?.[0];
+    return asset ? new File(asset.uri) : null;
+  },
+};

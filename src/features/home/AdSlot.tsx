@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { View } from 'react-native';
+
+import { useApp } from '../../context/app';
+import { useStack } from '../../context/routes';
+import { useObserved } from '../../context/useObserved';
+import { BANNER_SIZE } from '../../services/ads';
+import { useStrings } from '../../strings/strings';
+import { IconButton } from '../../ui/Button';
+import { MARGIN, themed } from '../../ui/theme';
+
+/** The banner's space, kept whether or not an ad loads, so that nothing on Home jumps. */
+export function AdSlot(): ReactElement {
+  const { services, storefront } = useApp();
+  // Until the store has answered, a user who looks free may be one who paid and reinstalled.
+  const { checked } = useObserved(storefront.state);
+  const stack = useStack();
+  const styles = useStyles();
+  const t = useStrings();
+  return (
+    <View style={styles.strip}>
+      <View testID="ad-banner" style={BANNER_SIZE}>
+        <ErrorBoundary fallback={null}>{checked && <services.ads.Banner />}</ErrorBoundary>
+      </View>
+      <IconButton
+        icon="info"
+        colour="muted"
+        label={t.home.aboutAds}
+        onPress={() => stack.navigate('Legal', { documentId: 'transmission' })}
+      />
+    </View>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  strip: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    marginHorizontal: -MARGIN,
+    marginTop: -12,
+    paddingVertical: 6,
+    backgroundColor: palette.sunken,
+  },
+}));

@@ -1,0 +1,60 @@
+import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
+
+import { useAccess, useApp } from '../../context/app';
+import { useStack, type ScreenProps } from '../../context/routes';
+import { useObserved } from '../../context/useObserved';
+import { shownItems, unanswered, type Session } from '../../domain/session';
+import { ExamRun } from './exam/ExamRun';
+import { PracticeRun } from './PracticeRun';
+import { useStopwatch } from './useStopwatch';
+
+function OpenSession({ session }: { session: Session }): ReactElement | null {
+  const { records } = useApp();
+  const access = useAccess();
+  const stack = useStack();
+  const stopwatch = useStopwatch(session.id);
+  const items = useMemo(() => shownItems(session, access), [session, access]);
+
+  // A paper with no blanks is still the user's to hand in, so it opens on its last question.
+  const resumeAt = unanswered(session, items)[0] ?? (session.exam ? items.at(-1) : undefined);
+  const [position, setPosition] = useState(resumeAt?.position);
+  const item = items.find((each) => each.position === position) ?? resumeAt;
+  // A refund can lock the question on screen.
+  if (item?.position !== position) setPosition(item?.position);
+
+  function finish(): void {
+    records.addTime(session.id, stopwatch.lap());
+    const finished = records.endSession(session.id, 'finished', access);
+    if (finished) stack.replace('Summary', { session: finished });
+  }
+
+  async function onceSaved(step: () => void): Promise<void> {
+    const saved = records.isSaved() || (await records.flush());
+    if (saved && stack.isFocused()) step();
+  }
+
+  const isOver = item === undefined;
+  const onOver = useEffectEvent(finish);
+  useEffect(() => {
+    if (isOver) onOver();
+  }, [isOver]);
+  if (!item) return null;
+
+  const Run = session.exam ? ExamRun : PracticeRun;
+  return (
+    <Run
+      session={session}
+      items={items}
+      item={item}
+      stopwatch={stopwatch}
+      show={(next) => onceSaved(() => setPosition(next.position))}
+      finish={() => onceSaved(finish)}
+    />
+  );
+}
+
+/** A question and its explanation are two states of this one route: a push would delay the verdict. */
+export function QuizScreen({ route }: ScreenProps<'Quiz'>): ReactElement | null {
+  const session = useObserved(useApp().records.openSessions).get(route.params.sessionId);
+  return session ? <OpenSession key={session.id} session={session} /> : null;
+}

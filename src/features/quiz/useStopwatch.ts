@@ -1,0 +1,48 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { useApp } from '../../context/app';
+
+export interface Stopwatch {
+  /** Milliseconds not yet stored with the session. */
+  running(): number;
+  /** The same, handed over to be stored: the count begins again. */
+  lap(): number;
+}
+
+function createStopwatch(): Stopwatch & { start(): void; stop(): number } {
+  let since: number | null = null;
+  const running = (): number => (since === null ? 0 : performance.now() - since);
+  const restart = (from: number | null): number => {
+    const spent = running();
+    since = from;
+    return spent;
+  };
+  return {
+    running,
+    lap: () => restart(performance.now()),
+    stop: () => restart(null),
+    start: () => void (since ??= performance.now()),
+  };
+}
+
+/** Counts the time for which the session is on screen and the app in the foreground. */
+export function useStopwatch(sessionId: string): Stopwatch {
+  const { records } = useApp();
+  const [stopwatch] = useState(createStopwatch);
+  useFocusEffect(
+    useCallback(() => {
+      const pause = (): void => records.addTime(sessionId, stopwatch.stop());
+      stopwatch.start();
+      const appState = AppState.addEventListener('change', (state) =>
+        state === 'active' ? stopwatch.start() : pause(),
+      );
+      return () => {
+        appState.remove();
+        pause();
+      };
+    }, [records, sessionId, stopwatch]),
+  );
+  return stopwatch;
+}

@@ -1,0 +1,71 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+
+import type { StackRoutes, TabRoutes } from '../context/routes';
+import { AnalysisScreen } from '../features/analysis/AnalysisScreen';
+import { FieldScreen } from '../features/analysis/FieldScreen';
+import { HomeScreen } from '../features/home/HomeScreen';
+import { LegalScreen } from '../features/legal/LegalScreen';
+import { CardScreen } from '../features/library/CardScreen';
+import { LibraryScreen } from '../features/library/LibraryScreen';
+import { PlanScreen } from '../features/plan/PlanScreen';
+import { PremiumScreen } from '../features/premium/PremiumScreen';
+import { QuizScreen } from '../features/quiz/QuizScreen';
+import { ReadingScreen } from '../features/quiz/ReadingScreen';
+import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { SummaryScreen } from '../features/summary/SummaryScreen';
+import { useStrings } from '../strings/strings';
+import { useReducedMotion } from '../ui/useReducedMotion';
+import { layout, usePalette } from '../ui/theme';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+/** In a browser the navigator only puts a tab behind the others, where the keyboard still finds it. */
+function TabScene({ children }: { children: ReactNode }): ReactElement {
+  const hidden = !useIsFocused() && Platform.OS === 'web';
+  return <View style={hidden ? { display: 'none' } : layout.fill}>{children}</View>;
+}
+
+function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Analysis" component={AnalysisScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export const Navigation = memo(function Navigation(): ReactElement {
+  const { ground } = usePalette();
+  const { appName } = useStrings();
+  const animation = useReducedMotion() ? 'none' : 'default';
+  return (
+    <NavigationContainer
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }}
+      documentTitle={{ formatter: () => appName }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Quiz" component={QuizScreen} />
+        <Stack.Screen name="Summary" component={SummaryScreen} />
+        <Stack.Screen name="Reading" component={ReadingScreen} />
+        <Stack.Screen name="Plan" component={PlanScreen} />
+        <Stack.Screen name="Field" component={FieldScreen} />
+        <Stack.Screen name="Library" component={LibraryScreen} />
+        <Stack.Screen name="Card" component={CardScreen} />
+        <Stack.Screen name="Premium" component={PremiumScreen} />
+        <Stack.Screen name="Legal" component={LegalScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+});
