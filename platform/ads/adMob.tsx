@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 
 import type { AdService } from '../../src/services/ads';
 import type { AdLibrary } from './adLibrary';
@@ -15,11 +14,7 @@ export function createAdMob({ load, bannerUnitId }: AdMobOptions): AdService {
   const sdk = createAdSdk(load);
 
   function Banner(): ReactNode {
-    return (
-      <ErrorBoundary fallback={null}>
-        <AdMobBanner sdk={sdk} unitId={bannerUnitId} />
-      </ErrorBoundary>
-    );
+    return <AdMobBanner sdk={sdk} unitId={bannerUnitId} />;
   }
 
   return {
