@@ -45,3 +45,19 @@ export function attemptAt(session: Session, position: number, now: Date): Attemp
     localDate: session.exam?.draftedOn[questionId] ?? localDate(now),
   };
 }
+
+/** Sessions hold their answers too, so attempts lost from a damaged log return, with a rough time. */
+export function withLostAttempts(
+  log: ReadonlyMap<string, Attempt>,
+  sessions: Session[],
+): Attempt[] {
+  const lost = sessions
+    .filter(({ exam, state }) => exam === null || state !== 'active')
+    .flatMap((session) =>
+      session.answers.flatMap((_, at) => attemptAt(session, at, new Date(session.startedAt)) ?? []),
+    )
+    .filter(({ id }) => !log.has(id));
+  const attempts = [...log.values(), ...lost];
+  if (lost.length === 0) return attempts;
+  return attempts.sort((a, b) => Date.parse(a.answeredAt) - Date.parse(b.answeredAt));
+}

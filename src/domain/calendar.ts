@@ -6,9 +6,18 @@ import * as v from 'valibot';
 
 /** A day on the device's calendar, as YYYY-MM-DD. These sort as text. */
 export type LocalDate = string;
-export const LocalDateSchema = v.pipe(v.string(), v.isoDate());
+export const LocalDateSchema = v.pipe(
+  v.string(),
+  v.isoDate(),
+  // The pattern alone lets 31 June through.
+  v.check((date) => new Date(date).getUTCDate() === Number(date.slice(8))),
+);
 
-export const InstantSchema = v.pipe(v.string(), v.isoTimestamp());
+export const InstantSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.check((time) => !Number.isNaN(Date.parse(time))),
+);
 
 export function localDate(time: Date): LocalDate {
   return formatISO(time, { representation: 'date' });

@@ -137,7 +137,11 @@ export function createActions(
       return session;
     },
     setFlag(questionId, flagged) {
-      void commit(() => put(STATS, questionId, { ...statOf(questionId), flagged }));
+      const stat = { ...statOf(questionId), flagged };
+      void commit(() => {
+        if (flagged || stat.attempts > 0) put(STATS, questionId, stat);
+        else store.delRow(STATS.name, questionId);
+      });
     },
     setUnsure(sessionId, questionId, unsure) {
       if (!canBeUnsure(statOf(questionId), sessionId)) return;

@@ -8,7 +8,7 @@ export class NewerDatabaseError extends Error {}
 const MESSAGES: [StorageFault, RegExp][] = [
   ['in-use', /createSyncAccessHandle|database is locked/i],
   ['full', /disk is full|quota/i],
-  ['damaged', /malformed|not a database|no such table/i],
+  ['damaged', /malformed|not a database|unsupported file format|no such table/i],
 ];
 
 export function faultOf(error: unknown): StorageFault {

@@ -15,12 +15,16 @@ export const MIGRATIONS: readonly string[][] = [
   ],
 ];
 
-/** Brings a database to the current version. One from a newer version is refused untouched. */
-export async function migrate(sql: Sql, migrations = MIGRATIONS): Promise<void> {
+/** The database's version. One from a newer version of the app is refused untouched. */
+export async function readVersion(sql: Sql, newest = MIGRATIONS.length): Promise<number> {
   const [header] = await sql<{ user_version: number }>('PRAGMA user_version');
   const found = header!.user_version;
-  if (found > migrations.length) throw new NewerDatabaseError(`Records version ${found}`);
+  if (found > newest) throw new NewerDatabaseError(`Records version ${found}`);
+  return found;
+}
 
+export async function migrate(sql: Sql, migrations = MIGRATIONS): Promise<void> {
+  const found = await readVersion(sql, migrations.length);
   await sql('PRAGMA journal_mode = WAL');
   await sql('PRAGMA synchronous = FULL');
   for (let version = found; version < migrations.length; version += 1) {

@@ -1,10 +1,12 @@
 import type { Row, Tables } from 'tinybase/store';
 import * as v from 'valibot';
 
+import { withLostAttempts } from '../domain/attempt';
 import type { Database, DatabaseFiles } from '../services/database';
 import { connect, inTransaction, type Sql } from './connection';
+import { faultOf } from './faults';
 import { beyondAttempts, writeHistory, type History } from './history';
-import { migrate } from './migrations';
+import { migrate, readVersion } from './migrations';
 import { insertRows, PAGE_SIZE, readRows } from './rows';
 import {
   ATTEMPTS,
@@ -24,13 +26,19 @@ import {
 /** Several times the rows that fit on one page of the file: past this, the rest is unreadable. */
 const UNREADABLE_ROWS_TO_SKIP = 500;
 
+/** Any other error stops the repair: a file that is newer, or out of reach for now, is still whole. */
+function passOverDamage(error: unknown): null {
+  if (faultOf(error) !== 'damaged') throw error;
+  return null;
+}
+
 /** Every row that SQLite can still read, closing in on damage and then stepping over it. */
 async function salvageTable(sql: Sql, table: string): Promise<Map<string, Row>> {
   const rows = new Map<string, Row>();
   let after = 0;
   let limit = PAGE_SIZE;
   for (let skipped = 0; skipped < UNREADABLE_ROWS_TO_SKIP;) {
-    const page = await readRows(sql, table, after + skipped, limit).catch(() => null);
+    const page = await readRows(sql, table, after + skipped, limit).catch(passOverDamage);
     if (page?.length === 0) break;
     if (page) {
       page.forEach(({ id, row }) => rows.set(id, row));
@@ -48,6 +56,7 @@ async function salvage(
   inMemory: Tables,
 ): Promise<Map<string, Map<string, Row>>> {
   const sql: Sql = (text, params = []) => database.getAllAsync(text, params);
+  await readVersion(sql).catch(passOverDamage);
   const tables = new Map<string, Map<string, Row>>();
   for (const name of [...LOADED_TABLES, ...LOG_TABLES]) {
     const rows = await salvageTable(sql, name);
@@ -82,12 +91,13 @@ export async function moveToNewFile(
   }
   const intactOne = <T>(single: Single<T>): T => intact(single).get(single.id) ?? single.initial;
 
+  const sessions = [...new Map([...intact(OPEN_SESSIONS), ...intact(ENDED_SESSIONS)]).values()];
   const history: History = {
     settings: intactOne(SETTINGS),
     streak: intactOne(STREAK),
     ...beyondAttempts(intact(STATS), intact(STUDY_DAYS)),
-    sessions: [...new Map([...intact(OPEN_SESSIONS), ...intact(ENDED_SESSIONS)]).values()],
-    attempts: [...intact(ATTEMPTS).values()],
+    sessions,
+    attempts: withLostAttempts(intact(ATTEMPTS), sessions),
   };
   await files.supersede(async (next) => {
     const sql = connect(next);

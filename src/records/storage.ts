@@ -106,7 +106,15 @@ export async function openStorage(database: Database): Promise<Storage> {
       });
       return flush();
     },
-    read: (work) => enqueue(() => saveAll().then(() => inTransaction(sql, () => work(sql)))),
+    read: (work) =>
+      enqueue(async () => {
+        await saveAll();
+        return inTransaction(sql, () => work(sql)).catch((error: unknown) => {
+          // Launch never reads the log, so a backup may be the first to find damage in it.
+          if (faultOf(error) === 'damaged') saveFault.set('damaged');
+          throw error;
+        });
+      }),
     async rewrite(work) {
       await enqueue(async () => {
         const tables = await inTransaction(sql, () => work(sql));

@@ -14,7 +14,12 @@ export function SaveFailure({ relaunch }: { relaunch(): void }): ReactElement | 
   const { common, trouble } = useStrings();
   if (!fault) return null;
   return (
-    <Notice tone="bad" text={`${trouble.saveFailed} ${trouble.faults[fault]}`}>
+    <Notice
+      tone="bad"
+      text={
+        records.isSaved() ? trouble.faults[fault] : `${trouble.saveFailed} ${trouble.faults[fault]}`
+      }
+    >
       <Button label={common.retry} onPress={records.flush} />
       {fault === 'damaged' && <RepairButton repair={records.repair} relaunch={relaunch} />}
     </Notice>

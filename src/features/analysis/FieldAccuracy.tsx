@@ -36,6 +36,7 @@ export function FieldAccuracy({ scores }: { scores: FieldScore[] }): ReactElemen
               </Row>
               {needsReview(score) && (
                 <Touchable
+                  testID={`review-${fieldId}`}
                   aria-label={`${t.analysis.recommended}: ${t.fields[fieldId]}`}
                   style={styles.badge}
                   onPress={() => start.fieldReview(fieldId)}

@@ -39,6 +39,7 @@ function ScopeSheet({
               .map(({ id, name }) => (
                 <LabelRow
                   key={id}
+                  testID={`scope-${id}`}
                   japanese
                   lead={<LineMark fieldId={fieldId} />}
                   label={name}

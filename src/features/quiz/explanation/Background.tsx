@@ -76,7 +76,7 @@ export function Background({
       {cards.some(isLinked) && (
         <Section title={t.library.cards}>
           {cards.filter(isLinked).map((card) => (
-            <CardRow key={card.id} card={card} />
+            <CardRow key={card.id} testID="card" card={card} />
           ))}
         </Section>
       )}

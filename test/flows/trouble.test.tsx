@@ -1,0 +1,67 @@
+import { screen } from '@testing-library/react-native';
+
+import { createPhone, expectFigure, shows, tap, tapRole } from '../support/app';
+
+const failWith = (message) => () => Promise.reject(new Error(message));
+
+async function afterOneAnswer() {
+  const phone = createPhone();
+  await phone.launch();
+  await tap('start', 'choice-0');
+  return phone;
+}
+
+test('a failed save shows the verdict, says so, holds Next, and is mended by Retry', async () => {
+  const phone = await afterOneAnswer();
+  await tap('next');
+  phone.database.before = failWith('database or disk is full');
+  await tap('choice-0', 'next');
+  expect(screen.getByTestId('verdict')).toBeVisible();
+  expect(["Couldn't save", 'out of space'].map(shows)).toEqual([true, true]);
+
+  phone.database.before = () => {};
+  await tapRole('button', 'Retry');
+  expect([shows("Couldn't save"), phone.attempts().length]).toEqual([false, 2]);
+  await tap('next');
+  expectFigure('progress', 3);
+});
+
+test('a failed launch offers Retry', async () => {
+  const phone = await afterOneAnswer();
+  phone.database.before = failWith('disk I/O error');
+  await phone.launch();
+  expect(shows("Can't open your records")).toBe(true);
+  phone.database.before = () => {};
+  await tapRole('button', 'Retry');
+  expectFigure('answered-today', 1);
+});
+
+test('records from a newer version ask for an update, and offer no repair', async () => {
+  const phone = await afterOneAnswer();
+  phone.database.query('PRAGMA user_version = 99');
+  await phone.launch();
+  expect(['Update the app', 'Repair records'].map(shows)).toEqual([true, false]);
+});
+
+test('damaged records are repaired from the launch screen', async () => {
+  const phone = await afterOneAnswer();
+  phone.database.query("UPDATE stats SET json = '{'");
+  await phone.launch();
+  await tapRole('button', 'Repair records');
+  await tap('confirm');
+  expectFigure('answered-today', 1);
+  expect(screen.getByTestId('resume')).toBeVisible();
+});
+
+test('a render error shows a recovery screen that leads back to Home', async () => {
+  const phone = await afterOneAnswer();
+  phone.services.owner = undefined;
+  await phone.launch();
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  await tap('tab-settings');
+  await tapRole('button', 'Seller information');
+  logged.mockRestore();
+  expect(shows('Something went wrong')).toBe(true);
+  await tapRole('button', 'Back to Home');
+  expectFigure('answered-today', 1);
+});
