@@ -11,9 +11,16 @@ const bank = loadBank(content);
 const fieldIds = FIELD_IDS.filter((id) => String(id) === (process.argv[2] ?? String(id)));
 if (fieldIds.length === 0) throw new Error('Give a field from 1 to 6, or nothing for all six.');
 
-const groups = trickScores(bank.questions.filter(({ fieldId }) => fieldIds.includes(fieldId)));
-console.log('A trick picks the longest, least absolute, most hedged, least negative, most echoing');
-console.log('or most typical choice, and the reverse where the stem asks for the false statement.');
+const groups = trickScores(
+  bank.questions.filter(({ fieldId }) => fieldIds.includes(fieldId)),
+  bank.questions,
+);
+console.log(
+  'A trick picks the longest, least absolute, most hedged, least negative, most open-ended,',
+);
+console.log(
+  'most echoing or most typical choice, and the reverse where the false one is asked for.',
+);
 console.table(
   groups.map(({ group, size, limit, tricks: [best] }) => ({
     group,

@@ -7,6 +7,9 @@ const ABSOLUTES =
 const HEDGES =
   /原則|場合があ|ことがあ|こともあ|一般に|主に|主として|など|おそれ|可能性|とされ|傾向|多い|多く|一部|ほぼ|程度|おおむね|できる|努め/g;
 const NEGATIVES = /ない|なく|なかっ|ず[、に]|不要|対象外|除外|禁止/g;
+const OPEN_ENDED =
+  /(?<!最|ど|より)も(?!の|と|っ|つ|ち|たら|れ)|のほか|に加え|だけでなく|と並|がある。|できる。/g;
+const DEFINING = /である。|をいう。|を指す。|同じ/g;
 
 type Cue = (text: string, others: string[], stem: string) => number;
 
@@ -18,15 +21,18 @@ const CUES = {
   absolutes: (text) => -count(text, ABSOLUTES),
   hedges: (text) => count(text, HEDGES),
   negatives: (text) => -count(text, NEGATIVES),
+  openness: (text) => count(text, OPEN_ENDED) - count(text, DEFINING),
   echo: (text, _, stem) => shared(contentBigrams(text), contentBigrams(stem)),
   likeness: (text, others) => sum(others.map((other) => likeness(bigrams(text), bigrams(other)))),
 } satisfies Record<string, Cue>;
 
 export const CUE_NAMES = Object.keys(CUES);
 
-/** For each cue, a standard score for each of the four choices. */
-export function cueScores(question: Question): number[][] {
-  return Object.values<Cue>(CUES).map((cue) => standardised(choiceValues(question, cue)));
+/** For each cue, and last the learned one, a standard score for each of the four choices. */
+export function cueScores(question: Question, learned: Cue): number[][] {
+  return [...Object.values<Cue>(CUES), learned].map((cue) =>
+    standardised(choiceValues(question, cue)),
+  );
 }
 
 function choiceValues(question: Question, cue: Cue): number[] {

@@ -1,6 +1,7 @@
 import { CHOICE_INDICES, FIELD_IDS, FORMS, type Question } from '../../src/domain/question';
 import { sum } from '../../src/domain/sum';
 import { CUE_NAMES, cueScores } from './cues';
+import { learnWording } from './wording';
 
 const CHANCE = 0.25;
 const BANK_LIMIT = 0.3;
@@ -14,7 +15,7 @@ interface Trick {
 }
 
 /** Every cue and every combination of cues, both ways round, reading the stem or not. */
-const TRICKS: Trick[] = Array.from({ length: 2 ** CUE_NAMES.length - 1 }, (_, index) =>
+const CUE_TRICKS: Trick[] = Array.from({ length: 2 ** CUE_NAMES.length - 1 }, (_, index) =>
   CUE_NAMES.map((_name, bit) => ((index + 1) >> bit) & 1),
 ).flatMap((weights) => {
   const name = CUE_NAMES.filter((_, cue) => weights[cue]).join('+');
@@ -30,6 +31,11 @@ const TRICKS: Trick[] = Array.from({ length: 2 ** CUE_NAMES.length - 1 }, (_, in
     { ...trick, name: `${trick.name}, never reversed`, readsStem: false },
   ]);
 });
+
+const TRICKS: Trick[] = [
+  ...CUE_TRICKS,
+  { name: 'learned wording', weights: [...CUE_NAMES.map(() => 0), 1], readsStem: true },
+];
 
 export interface TrickScore {
   trick: string;
@@ -61,9 +67,10 @@ function limitFor(size: number): number {
   return Math.max(STATEMENT_LIMIT, CHANCE + 2 * Math.sqrt((CHANCE * (1 - CHANCE)) / size));
 }
 
-export function trickScores(questions: readonly Question[]): GroupScore[] {
+export function trickScores(questions: readonly Question[], bank = questions): GroupScore[] {
+  const wording = learnWording(bank);
   const rows = questions.map((question) => {
-    const cues = cueScores(question);
+    const cues = cueScores(question, (text) => wording(text, question));
     return { question, credits: TRICKS.map((trick) => credit(question, cues, trick)) };
   });
   const score = (group: string, has: (q: Question) => boolean, limit?: number): GroupScore => {
