@@ -2,7 +2,11 @@
 import 'tsx/cjs';
 
 import { appConfig } from './config/appConfig';
+import { assertRealEntry } from './config/entry';
 import { parseVariant } from './config/variant';
 import { owner } from './platform/owner';
 
-export default appConfig(owner, parseVariant(process.env.APP_VARIANT));
+const variant = parseVariant(process.env.APP_VARIANT);
+if (variant !== 'preview') assertRealEntry(process.env.ENTRY_FILE);
+
+export default appConfig(owner, variant);

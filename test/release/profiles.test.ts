@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, symlinkSync } from 'node:fs';
 
 import eas from '../../eas.json';
 import { EXAMPLE_OWNER, UNSET_OWNER } from './owners';
@@ -79,5 +79,25 @@ test('the preview is the dev entry, as an app apart from the real one', () => {
   expect(JSON.parse(evaluate('preview', EXAMPLE_OWNER).stdout)).toMatchObject({
     ios: { bundleIdentifier: `${EXAMPLE_OWNER.ios.bundleId}.preview` },
     android: { package: `${EXAMPLE_OWNER.android.bundleId}.preview` },
+  });
+});
+
+describe('ENTRY_FILE in the environment', () => {
+  const project = copyProject(EXAMPLE_OWNER);
+  afterAll(() => project.remove());
+
+  test.each(['production', 'internal'] as const)('stops %s at the dev entry', (profile) => {
+    const { ENTRY_FILE } = eas.build.preview.env;
+    const { status, stderr } = project.expo(['config'], { ...eas.build[profile].env, ENTRY_FILE });
+
+    expect(status).toBe(1);
+    expect(stderr).toContain(`ENTRY_FILE is ${ENTRY_FILE}`);
+  });
+
+  test('may be the real entry as Xcode names it: absolute, and perhaps through a link', () => {
+    symlinkSync(project.pathOf('.'), project.pathOf('link'), 'junction');
+    const ENTRY_FILE = project.pathOf('link/index.ts');
+
+    expect(project.expo(['config'], { ...eas.build.production.env, ENTRY_FILE }).status).toBe(0);
   });
 });

@@ -10,6 +10,8 @@ const COPIED = [
   'app.config.ts',
   'assets',
   'config',
+  'dev/index.tsx',
+  'index.ts',
   'modules',
   'platform/owner.ts',
   'src/services/owner.ts',
@@ -24,6 +26,7 @@ export function copyProject(owner: unknown) {
   fs.writeFileSync(inCopy('owner.json'), JSON.stringify(owner));
 
   return {
+    pathOf: inCopy,
     expo: (args: string[], env: Record<string, string> = {}) =>
       spawnSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
         cwd: folder,
