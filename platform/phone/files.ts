@@ -8,7 +8,13 @@ export const files: FileService = {
   async share(name, parts) {
     const file = new File(Paths.cache, name);
     file.create({ overwrite: true });
-    for (const part of parts) file.write(part, { append: true });
+    // On iOS a full disk makes a handle throw, where `write` with `append` would crash.
+    const handle = file.open();
+    try {
+      for (const part of parts) handle.writeBytes(new TextEncoder().encode(part));
+    } finally {
+      handle.close();
+    }
     await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
   },
   async pick() {

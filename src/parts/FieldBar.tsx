@@ -23,11 +23,13 @@ export function FieldBar({ score, note }: { score: FieldScore; note: string }): 
         <Roundel fieldId={score.fieldId} size={36} />
         <View style={layout.fill}>
           <Text variant="label">{t.fields[score.fieldId]}</Text>
-          <Text variant="note" colour="muted">
-            {note}
-          </Text>
+          <View style={layout.row}>
+            <Text variant="note" colour="muted" style={layout.fill}>
+              {note}
+            </Text>
+            <Text variant="heading">{percentText(score)}</Text>
+          </View>
         </View>
-        <Text variant="title">{percentText(score)}</Text>
       </View>
       <Meter parts={[{ share, colour: lineColour(score.fieldId) }]} mark={PASS_MARK / 100} />
     </View>

@@ -36,10 +36,7 @@ export async function openRecords(
       importHistory: (history, onProgress) =>
         rewrite((sql) => writeHistory(sql, history, onProgress)),
       reset: () => rewrite((sql) => writeHistory(sql, emptyHistory(views.settings.get()))),
-      async repair() {
-        await moveToNewFile(database, services.database, store.getTables());
-        await database.closeAsync();
-      },
+      repair: () => moveToNewFile(database, services.database, store.getTables()),
     };
   } catch (error) {
     await database.closeAsync().catch(() => {});

@@ -1,18 +1,20 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useReducer, useState, type ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Services } from '../services/services';
 import { Frame } from './Frame';
-import { launch, type Launch } from './launch';
+import { launch, shutDown, type Launch } from './launch';
 import { RunningApp } from './RunningApp';
 import { CrashScreen, LaunchFailureScreen, SplashScreen } from './TroubleScreens';
 
-function Stage({ services }: { services: Services }): ReactElement {
+function Stage({ services, relaunch }: { services: Services; relaunch(): void }): ReactElement {
   const [state, setState] = useState<Launch>({ status: 'opening' });
-  const relaunch = (): void => setState({ status: 'opening' });
   useEffect(() => {
-    if (state.status === 'opening') void launch(services).then(setState);
-  }, [services, state.status]);
+    const launched = launch(services);
+    void launched.then(setState);
+    // Android remounts the app, in the same process, when the system's font size changes.
+    return () => void launched.then(shutDown);
+  }, [services]);
 
   switch (state.status) {
     case 'opening':
@@ -39,9 +41,10 @@ function Stage({ services }: { services: Services }): ReactElement {
 }
 
 export function App({ services }: { services: Services }): ReactElement {
+  const [launches, relaunch] = useReducer((count: number) => count + 1, 0);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <Stage services={services} />
+      <Stage key={launches} services={services} relaunch={relaunch} />
     </SafeAreaProvider>
   );
 }

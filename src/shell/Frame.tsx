@@ -33,14 +33,16 @@ export function Frame({
       <LanguageContext value={language}>
         <TypographyContext value={typography}>
           <StatusBar style="light" />
-          <View style={[styles.page, { backgroundColor: beyond }]}>
-            <View
-              role="main"
-              style={[styles.column, { backgroundColor: ground, paddingBottom: bottom }]}
-            >
-              <DialogProvider>{children}</DialogProvider>
+          <DialogProvider>
+            <View style={[styles.page, { backgroundColor: beyond }]}>
+              <View
+                role="main"
+                style={[styles.column, { backgroundColor: ground, paddingBottom: bottom }]}
+              >
+                {children}
+              </View>
             </View>
-          </View>
+          </DialogProvider>
         </TypographyContext>
       </LanguageContext>
     </SchemeContext>

@@ -1,8 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo, type ReactElement, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
 
 import type { StackRoutes, TabRoutes } from '../context/routes';
 import { AnalysisScreen } from '../features/analysis/AnalysisScreen';
@@ -19,23 +18,18 @@ import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { SummaryScreen } from '../features/summary/SummaryScreen';
 import { useStrings } from '../strings/strings';
 import { useReducedMotion } from '../ui/useReducedMotion';
-import { layout, usePalette } from '../ui/theme';
+import { usePalette } from '../ui/theme';
+import { sceneLayout } from './Scene';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-/** In a browser the navigator only puts a tab behind the others, where the keyboard still finds it. */
-function TabScene({ children }: { children: ReactNode }): ReactElement {
-  const hidden = !useIsFocused() && Platform.OS === 'web';
-  return <View style={hidden ? { display: 'none' } : layout.fill}>{children}</View>;
-}
-
 function Tabs(): ReactElement {
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenLayout={sceneLayout}
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
@@ -54,7 +48,7 @@ export const Navigation = memo(function Navigation(): ReactElement {
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }}
       documentTitle={{ formatter: () => appName }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator screenLayout={sceneLayout} screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Quiz" component={QuizScreen} />
         <Stack.Screen name="Summary" component={SummaryScreen} />

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import type { TabRoutes } from '../context/routes';
 import { useStrings } from '../strings/strings';
@@ -25,7 +25,9 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
           <Touchable
             key={route.key}
             testID={`tab-${name.toLowerCase()}`}
-            role="tab"
+            // iOS has no trait for a tab.
+            role={Platform.OS === 'ios' ? 'button' : 'tab'}
+            repeatable
             aria-selected={selected}
             onPress={() => navigation.navigate(name)}
             style={[styles.tab, selected && styles.selected]}

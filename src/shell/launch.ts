@@ -39,3 +39,7 @@ export async function launch(services: Services): Promise<Launch> {
   }
   return { status: 'ready', app: assemble(services, records.value), bank: bank.value };
 }
+
+export async function shutDown(launched: Launch): Promise<void> {
+  if (launched.status === 'ready') await launched.app.records.close();
+}

@@ -81,7 +81,7 @@ export const en = {
     resume: 'Resume',
     discard: 'Discard',
     progress: (done: number, total: number): string => `${done} of ${total} answered`,
-    aboutAds: 'About ads and the data they send',
+    aboutAds: 'About ads and your data',
   },
   session: {
     emptyTitle: 'No questions to practise',

@@ -1,9 +1,11 @@
 import { createContext, use, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Button } from './Button';
 import { Meter } from './charts/Meter';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+import { layout } from './theme';
 
 export interface Prompt {
   title: string;
@@ -19,10 +21,9 @@ export interface Dialogs {
   ask(prompt: Prompt): Promise<boolean>;
   /** Holds the screen with a progress bar until the work ends. */
   during<T>(title: string, work: (onProgress: (share: number) => void) => Promise<T>): Promise<T>;
+  /** Shows a sheet of the caller's own. */
+  present(sheet: (close: () => void) => ReactElement): void;
 }
-
-type Shown =
-  { prompt: Prompt; answer(confirmed: boolean): void } | { title: string; share: number };
 
 const DialogContext = createContext<Dialogs | null>(null);
 
@@ -30,37 +31,13 @@ export function useDialogs(): Dialogs {
   return use(DialogContext)!;
 }
 
-function createDialogs(setShown: (shown: Shown | null) => void): Dialogs {
-  let latest: Shown | null = null;
-  const show = (shown: Shown): void => setShown((latest = shown));
-  // A dialog that follows at once takes over the open sheet: iOS cannot open one while one closes.
-  const close = (closing = latest): void =>
-    void setTimeout(() => latest === closing && setShown(null));
-  return {
-    ask: (prompt) => new Promise<boolean>((answer) => show({ prompt, answer })).finally(close),
-    during(title, work) {
-      show({ title, share: 0 });
-      return work((share) => show({ title, share })).finally(close);
-    },
-  };
-}
-
-function Dialog({ shown }: { shown: Shown }): ReactElement {
-  if ('share' in shown) {
-    const percent = Math.round(shown.share * 100);
-    return (
-      <Sheet title={shown.title} onClose={() => {}}>
-        <Meter
-          role="progressbar"
-          aria-label={shown.title}
-          aria-valuenow={percent}
-          parts={[{ share: shown.share, colour: 'accent' }]}
-        />
-        <Text variant="note" colour="muted">{`${percent}%`}</Text>
-      </Sheet>
-    );
-  }
-  const { prompt, answer } = shown;
+function PromptSheet({
+  prompt,
+  answer,
+}: {
+  prompt: Prompt;
+  answer(confirmed: boolean): void;
+}): ReactElement {
   const actions = (
     <>
       <Button
@@ -86,13 +63,51 @@ function Dialog({ shown }: { shown: Shown }): ReactElement {
   );
 }
 
+function ProgressSheet({ title, share }: { title: string; share: number }): ReactElement {
+  const percent = Math.round(share * 100);
+  return (
+    <Sheet title={title} onClose={() => {}}>
+      <Meter
+        role="progressbar"
+        aria-label={title}
+        aria-valuenow={percent}
+        parts={[{ share, colour: 'accent' }]}
+      />
+      <Text variant="note" colour="muted">{`${percent}%`}</Text>
+    </Sheet>
+  );
+}
+
+function createDialogs(show: (sheet: ReactElement | null) => void): Dialogs {
+  const close = (): void => show(null);
+  return {
+    present: (sheet) => show(sheet(close)),
+    ask: (prompt) =>
+      new Promise<boolean>((answer) =>
+        show(<PromptSheet prompt={prompt} answer={answer} />),
+      ).finally(close),
+    during(title, work) {
+      const onProgress = (share: number): void =>
+        show(<ProgressSheet title={title} share={share} />);
+      onProgress(0);
+      return work(onProgress).finally(close);
+    },
+  };
+}
+
 export function DialogProvider({ children }: { children: ReactNode }): ReactElement {
-  const [shown, setShown] = useState<Shown | null>(null);
-  const dialogs = useMemo(() => createDialogs(setShown), []);
+  const [sheet, setSheet] = useState<ReactElement | null>(null);
+  const dialogs = useMemo(() => createDialogs(setSheet), []);
   return (
     <DialogContext value={dialogs}>
-      {children}
-      {shown && <Dialog shown={shown} />}
+      <View
+        collapsable={false}
+        importantForAccessibility={sheet ? 'no-hide-descendants' : 'auto'}
+        style={layout.fill}
+      >
+        {children}
+      </View>
+      {sheet}
     </DialogContext>
   );
 }

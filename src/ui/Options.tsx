@@ -51,7 +51,7 @@ export function Options<T extends string | number>({
             onPress={() => onChange(option.value)}
             style={[
               styles.option,
-              columns ? { width: `${99.9 / columns}%`, minWidth: 0 } : null,
+              columns ? { width: `${99.9 / columns}%`, minWidth: 0 } : styles.even,
               chosen && styles.chosen,
             ]}
           >
@@ -91,6 +91,7 @@ const useStyles = themed((palette) => ({
     paddingVertical: 5,
     borderRadius: RADIUS,
   },
+  even: { minWidth: '17.5%' },
   chosen: { backgroundColor: palette.accent },
   title: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 }));

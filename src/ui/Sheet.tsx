@@ -1,47 +1,77 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Focus } from './Focus';
 import { KEYBOARD_SCROLLABLE } from './Screen';
 import { Text } from './Text';
 import { COLUMN_WIDTH, layout, MARGIN, themed } from './theme';
 
-interface Props {
+interface LayerProps {
   title: string;
   /** Android's back button, or Escape. */
   onClose(): void;
-  actions?: ReactNode;
   children: ReactNode;
 }
 
-/** A dialog at the foot of the screen, in thumb reach. `Alert` would do nothing in a browser. */
-export function Sheet({ title, onClose, actions, children }: Props): ReactElement {
+/** Not a native modal: on iOS one that closes under a share sheet leaves a layer that takes every touch. */
+function PhoneLayer({ onClose, children }: LayerProps): ReactElement {
+  useEffect(() => {
+    Keyboard.dismiss();
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => back.remove();
+  }, [onClose]);
+  return (
+    <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
+  );
+}
+
+/** In a browser the modal keeps the keyboard's focus inside. */
+function BrowserLayer({ title, onClose, children }: LayerProps): ReactElement {
+  return (
+    <Modal transparent aria-label={title} onRequestClose={onClose}>
+      {children}
+    </Modal>
+  );
+}
+
+const Layer = Platform.OS === 'web' ? BrowserLayer : PhoneLayer;
+
+/** A dialog at the foot of the screen, in thumb reach. Show one through `useDialogs`. */
+export function Sheet({
+  title,
+  onClose,
+  actions,
+  children,
+}: LayerProps & { actions?: ReactNode }): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Layer title={title} onClose={onClose}>
       <View style={[styles.scrim, { paddingTop: top + 24 }]}>
         <View style={[styles.sheet, { paddingBottom: bottom + MARGIN }]}>
           <ScrollView
+            key={title}
             style={styles.scroll}
             contentContainerStyle={styles.content}
             {...KEYBOARD_SCROLLABLE}
           >
-            <Text variant="title" level={1}>
-              {title}
-            </Text>
+            <Focus>
+              <Text variant="title" level={1}>
+                {title}
+              </Text>
+            </Focus>
             {children}
           </ScrollView>
           <View style={layout.stack}>{actions}</View>
         </View>
       </View>
-    </Modal>
+    </Layer>
   );
 }
 

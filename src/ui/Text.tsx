@@ -26,6 +26,7 @@ const INTERFACE = StyleSheet.create({
   note: { fontSize: 14, lineHeight: 21, ...tabular },
   tag: { fontSize: 13, lineHeight: 17, fontWeight: '700', ...tabular },
   small: { fontSize: 12, lineHeight: 15, fontWeight: '700', ...tabular },
+  fine: { fontSize: 12, lineHeight: 14, fontWeight: '500' },
 });
 
 /** The text of questions and explanations: always Japanese, and scaled by the text size. */
@@ -90,9 +91,11 @@ export function Text({
   const colours = useColours();
   const lang = japanese || isStudy(variant) ? 'ja' : language;
   const phrased = lang === 'ja' && !isStudy(variant) && variant !== 'body';
+  const joined = phrased && Platform.OS !== 'web' && typeof children === 'string';
   return (
     <NativeText
       {...(Platform.OS === 'web' ? { lang } : { accessibilityLanguage: lang })}
+      aria-label={joined ? children : undefined}
       {...(level && { role: 'heading', 'aria-level': level })}
       style={[
         styles.any,
@@ -104,9 +107,7 @@ export function Text({
       ]}
       {...rest}
     >
-      {phrased && Platform.OS !== 'web' && typeof children === 'string'
-        ? joinPhrases(children)
-        : children}
+      {joined ? joinPhrases(children) : children}
     </NativeText>
   );
 }

@@ -36,7 +36,7 @@ test('1. Fresh install', async () => {
   expectFigure('streak', 0);
   expect(selectedFields()).toEqual(FIELD_IDS.map((id) => `field-${id}`));
   expect(screen.getByTestId('ad-banner')).toContainElement(screen.getByTestId(FAKE_BANNER));
-  await tapRole('tab', 'Analysis');
+  await tap('tab-analysis');
   expect(screen.getByRole('heading', { name: 'No answers yet' })).toBeVisible();
 });
 
@@ -106,7 +106,7 @@ test('7. Streak resets', async () => {
 
 test('8. Explanation toggles', async () => {
   await createPhone({ paid: true }).launch();
-  await tapRole('tab', 'Settings');
+  await tap('tab-settings');
   await tapRole('switch', 'Detailed explanation');
   await tap('tab-home', 'start');
   const { point, detail, choiceReasons, relatedLaws, sources } = await answer();

@@ -84,8 +84,10 @@ export const tapRole = (role, name) => press(screen.getAllByRole(role, { name })
 export const shows = (text) => screen.queryAllByText(text, { exact: false }).length > 0;
 
 export function questionOnScreen() {
-  const stem = screen.getByTestId('stem').props.children;
-  return bank.questions.find((question) => question.stem === stem && shows(question.choices[0]));
+  const stem = within(screen.getByTestId('stem'));
+  return bank.questions.find(
+    (question) => stem.queryByText(question.stem) && shows(question.choices[0]),
+  );
 }
 
 export function shownPosition(choice) {

@@ -28,6 +28,7 @@ function TopicRow({ topic, standing }: { topic: Topic; standing?: TopicStanding 
   const start = useStart();
   const { analysis, library } = useStrings();
   const ids = access.outline.filter((question) => question.topic === topic.id).map(({ id }) => id);
+  const size = Math.max(ids.length, 1);
   const locked = ids.length - learned - shaky - unseen;
   const trail = access.allows('topic') ? (
     <Icon name="play" colour="accent" size={18} filled />
@@ -44,8 +45,8 @@ function TopicRow({ topic, standing }: { topic: Topic; standing?: TopicStanding 
       </View>
       <Meter
         parts={[
-          { share: learned / ids.length, colour: 'accent' },
-          { share: shaky / ids.length, colour: 'signal' },
+          { share: learned / size, colour: 'accent' },
+          { share: shaky / size, colour: 'signal' },
         ]}
       />
       <View style={[layout.wrap, { rowGap: 0, columnGap: 12 }]}>

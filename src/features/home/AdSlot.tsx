@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useApp } from '../../context/app';
 import { useStack } from '../../context/routes';
 import { useObserved } from '../../context/useObserved';
 import { BANNER_SIZE } from '../../services/ads';
 import { useStrings } from '../../strings/strings';
-import { IconButton } from '../../ui/Button';
-import { MARGIN, themed } from '../../ui/theme';
+import { Button, IconButton } from '../../ui/Button';
+import { MARGIN, TARGET, themed } from '../../ui/theme';
 
 /** The banner's space, kept whether or not an ad loads, so that nothing on Home jumps. */
 export function AdSlot(): ReactElement {
@@ -18,17 +18,21 @@ export function AdSlot(): ReactElement {
   const stack = useStack();
   const styles = useStyles();
   const t = useStrings();
+  const fitsBeside = useWindowDimensions().width >= BANNER_SIZE.width + TARGET;
+  const notice = {
+    label: t.home.aboutAds,
+    onPress: () => stack.navigate('Legal', { documentId: 'transmission' }),
+  };
   return (
     <View style={styles.strip}>
       <View testID="ad-banner" style={BANNER_SIZE}>
         <ErrorBoundary fallback={null}>{checked && <services.ads.Banner />}</ErrorBoundary>
       </View>
-      <IconButton
-        icon="info"
-        colour="muted"
-        label={t.home.aboutAds}
-        onPress={() => stack.navigate('Legal', { documentId: 'transmission' })}
-      />
+      {fitsBeside ? (
+        <IconButton icon="info" colour="muted" {...notice} />
+      ) : (
+        <Button kind="quiet" icon="info" {...notice} />
+      )}
     </View>
   );
 }

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { FIELD_IDS, type FieldId } from '../../domain/question';
-import { useStrings } from '../../strings/strings';
+import { LanguageContext, useStrings } from '../../strings/strings';
 import { lineColour, Roundel } from '../../ui/Roundel';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
@@ -21,6 +21,8 @@ export function FieldPicker({ value, onChange }: Props): ReactElement {
   const palette = usePalette();
   const styles = useStyles();
   const t = useStrings();
+  // The English names are several times as long.
+  const nameSize = use(LanguageContext) === 'ja' ? 'tag' : 'fine';
   const all = FIELD_IDS.every((id) => value.includes(id));
   const minWidth = NARROWEST_CHIP * Math.min(fontScale, 1.8);
   const toggleAll = (
@@ -52,7 +54,7 @@ export function FieldPicker({ value, onChange }: Props): ReactElement {
               ]}
             >
               <Roundel fieldId={id} size={30} hollow={!on} />
-              <Text variant="tag" colour={on ? 'ink' : 'muted'} style={layout.fill}>
+              <Text variant={nameSize} colour={on ? 'ink' : 'muted'} style={layout.fill}>
                 {t.fields[id]}
               </Text>
             </Touchable>

@@ -6,6 +6,7 @@ import { useAccess } from '../../context/app';
 import { FIELD_IDS, type FieldId } from '../../domain/question';
 import { useStrings } from '../../strings/strings';
 import { Button } from '../../ui/Button';
+import { useDialogs } from '../../ui/Dialog';
 import { Icon } from '../../ui/Icon';
 import { LineMark, Roundel } from '../../ui/Roundel';
 import { LabelRow } from '../../ui/Row';
@@ -13,15 +14,21 @@ import { Sheet } from '../../ui/Sheet';
 
 /** First a field, then one of its topics. */
 function ScopeSheet({
-  onPick,
+  onChange,
   onClose,
 }: {
-  onPick(scope: Scope): void;
+  onChange(scope: Scope): void;
   onClose(): void;
 }): ReactElement {
   const { topics } = useAccess();
   const t = useStrings();
   const [fieldId, setFieldId] = useState<FieldId>();
+
+  function onPick(scope: Scope): void {
+    onChange(scope);
+    onClose();
+  }
+
   const cancel = (
     <Button testID="cancel" kind="secondary" label={t.common.cancel} onPress={onClose} />
   );
@@ -69,26 +76,17 @@ export const ScopePicker = memo(function ScopePicker({
 }): ReactElement {
   const access = useAccess();
   const t = useStrings();
-  const [open, setOpen] = useState(false);
-
-  function pick(scope: Scope): void {
-    onChange(scope);
-    setOpen(false);
-  }
-
+  const dialogs = useDialogs();
   return (
-    <>
-      <LabelRow
-        testID="scope"
-        lead={
-          fieldId ? <Roundel fieldId={fieldId} size={26} /> : <Icon name="grid" colour="accent" />
-        }
-        trail={<Icon name="down" colour="muted" size={20} />}
-        label={fieldId ? t.fields[fieldId] : t.library.allFields}
-        note={topic && access.topicName(topic)}
-        onPress={() => setOpen(true)}
-      />
-      {open && <ScopeSheet onPick={pick} onClose={() => setOpen(false)} />}
-    </>
+    <LabelRow
+      testID="scope"
+      lead={
+        fieldId ? <Roundel fieldId={fieldId} size={26} /> : <Icon name="grid" colour="accent" />
+      }
+      trail={<Icon name="down" colour="muted" size={20} />}
+      label={fieldId ? t.fields[fieldId] : t.library.allFields}
+      note={topic && access.topicName(topic)}
+      onPress={() => dialogs.present((close) => <ScopeSheet onChange={onChange} onClose={close} />)}
+    />
   );
 });

@@ -10,6 +10,7 @@ import { Text } from '../../ui/Text';
 import { layout, RADIUS, themed } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { FieldLine } from './FieldLine';
+import { Stem } from './Stem';
 
 interface Props {
   item: SessionItem;
@@ -31,9 +32,7 @@ export function QuestionView({ item: { question, order }, draft, onChoose }: Pro
               {t.quiz.fillBlank}
             </Text>
           )}
-          <Text testID="stem" variant="stem">
-            {question.stem}
-          </Text>
+          <Stem text={question.stem} />
         </Focus>
       </View>
       <View style={layout.stack}>

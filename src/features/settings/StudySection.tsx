@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Linking, View } from 'react-native';
 
 import { useApp } from '../../context/app';
@@ -7,6 +7,7 @@ import { useObserved } from '../../context/useObserved';
 import { timeText } from '../../strings/dates';
 import { useStrings } from '../../strings/strings';
 import { Button } from '../../ui/Button';
+import { useDialogs } from '../../ui/Dialog';
 import { Notice } from '../../ui/Notice';
 import { LabelRow, SwitchRow } from '../../ui/Row';
 import { Section } from '../../ui/Section';
@@ -18,7 +19,7 @@ export function StudySection(): ReactElement {
   const problem = useObserved(reminder.problem);
   const stack = useStack();
   const t = useStrings();
-  const [pickingTime, setPickingTime] = useState(false);
+  const dialogs = useDialogs();
   return (
     <Section title={t.settings.study}>
       <View>
@@ -41,7 +42,7 @@ export function StudySection(): ReactElement {
           icon="timer"
           label={t.reminder.time}
           note={timeText(reminderTime)}
-          onPress={() => setPickingTime(true)}
+          onPress={() => dialogs.present((close) => <TimeSheet onClose={close} />)}
         />
       </View>
       {problem && (
@@ -54,13 +55,6 @@ export function StudySection(): ReactElement {
             />
           )}
         </Notice>
-      )}
-      {pickingTime && (
-        <TimeSheet
-          value={reminderTime}
-          onChange={(time) => records.changeSettings({ reminderTime: time })}
-          onClose={() => setPickingTime(false)}
-        />
       )}
     </Section>
   );

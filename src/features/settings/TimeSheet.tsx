@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { useApp } from '../../context/app';
+import { useObserved } from '../../context/useObserved';
 import type { TimeOfDay } from '../../domain/reminder';
 import { timeText, twoDigits } from '../../strings/dates';
 import { useStrings } from '../../strings/strings';
@@ -14,13 +16,10 @@ const MINUTES = Array.from({ length: 12 }, (_, step) => ({
   label: `:${twoDigits(step * 5)}`,
 }));
 
-interface Props {
-  value: TimeOfDay;
-  onChange(value: TimeOfDay): void;
-  onClose(): void;
-}
-
-export function TimeSheet({ value, onChange, onClose }: Props): ReactElement {
+export function TimeSheet({ onClose }: { onClose(): void }): ReactElement {
+  const { records } = useApp();
+  const value = useObserved(records.settings).reminderTime;
+  const onChange = (reminderTime: TimeOfDay): void => records.changeSettings({ reminderTime });
   const { common, reminder } = useStrings();
   return (
     <Sheet

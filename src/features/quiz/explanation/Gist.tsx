@@ -28,8 +28,10 @@ function Answer({ question, choice, label }: AnswerProps): ReactElement {
   const { explanation } = useStrings();
   const { icon, colour, tint } = VERDICTS[verdictOn(choice, question.correctIndex)];
   const isTrue = choiceTruth(question, choice);
+  // Green on the false statement, or red on a true one, would teach the opposite of the fact.
+  const isReversed = question.form === 'wrong-statement';
   return (
-    <Panel tint={tint} style={styles.tight}>
+    <Panel tint={isReversed ? 'sunken' : tint} style={styles.tight}>
       <Tag
         icon={icon}
         colour={colour}
