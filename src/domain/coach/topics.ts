@@ -1,37 +1,34 @@
 import type { FieldId } from '../question';
-import { recallAt } from './memory';
+import { estimateAbility } from './ability';
+import { type Memory, recallAt } from './memory';
 import type { Progress } from './progress';
 
-export interface TopicStanding {
+type Standing = 'unseen' | 'shaky' | 'learned';
+
+export interface TopicStanding extends Record<Standing, number> {
   topic: string;
   fieldId: FieldId;
-  unseen: number;
-  shaky: number;
-  learned: number;
-  /** Exam points, out of 100, still to be gained in this topic. */
+  /** Exam points, out of 100, that are being lost in the part of the topic not yet learned. */
   gain: number;
 }
 
-const LEARNED_RECALL = 0.8;
+/** A mistake put right once stays above this for a week or so, and longer with each review. */
+const LEARNED_CHANCE = 0.7;
 
-export function topicStandings({ bank, memoryOf, now }: Progress): TopicStanding[] {
-  const standings = new Map<string, TopicStanding>();
-  for (const { id, topic, fieldId } of bank) {
-    const standing = standings.get(topic) ?? {
-      topic,
-      fieldId,
-      unseen: 0,
-      shaky: 0,
-      learned: 0,
-      gain: 0,
-    };
-    const memory = memoryOf(id);
-    const recall = memory ? recallAt(memory, now) : 0;
-    if (!memory) standing.unseen += 1;
-    else if (recall < LEARNED_RECALL) standing.shaky += 1;
-    else standing.learned += 1;
-    standing.gain += (100 * (1 - recall)) / bank.length;
-    standings.set(topic, standing);
-  }
-  return [...standings.values()];
+export function topicStandings(progress: Progress): TopicStanding[] {
+  const { bank, memoryOf, now } = progress;
+  const pointsPerQuestion = 100 / bank.length;
+  return estimateAbility(progress).topics.map(({ questions, chance }) => {
+    const [{ topic, fieldId }] = questions;
+    const counts = { unseen: 0, shaky: 0, learned: 0 };
+    for (const { id } of questions) counts[standingOf(memoryOf(id), now)] += 1;
+    const gain = pointsPerQuestion * (counts.unseen + counts.shaky) * (1 - chance);
+    return { topic, fieldId, ...counts, gain };
+  });
+}
+
+function standingOf(memory: Memory | null, now: Date): Standing {
+  if (!memory) return 'unseen';
+  const chance = memory.known + (1 - memory.known) * recallAt(memory, now.getTime());
+  return memory.lastSure && chance >= LEARNED_CHANCE ? 'learned' : 'shaky';
 }
