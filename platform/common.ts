@@ -1,4 +1,3 @@
-import { content } from '../src/bank/content';
 import type { Services } from '../src/services/services';
 import { owner } from './owner';
 
@@ -7,7 +6,7 @@ export type PlatformServices = Omit<Services, 'purchases' | 'ads'>;
 
 export const commonServices = {
   owner,
-  loadContent: async () => content,
+  loadContent: async () => (await import('../src/bank/content')).content,
   now: () => new Date(),
   random: Math.random,
 } satisfies Partial<Services>;

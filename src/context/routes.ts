@@ -12,7 +12,6 @@ export type TabRoutes = { Home: undefined; Analysis: undefined; Settings: undefi
 
 /** How a session asked a question, and what the user chose. Null is a blank. */
 export interface Asked {
-  sessionId: string;
   order: readonly ChoiceIndex[];
   chosen: ChoiceIndex | null;
 }
@@ -21,7 +20,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Quiz: { sessionId: string };
   Summary: { session: Session };
-  Reading: { questionId: string; asked?: Asked };
+  Reading: { questionId: string; asked?: Asked & { sessionId: string } };
   Plan: undefined;
   Field: { fieldId: FieldId };
   Library: undefined;

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAccess } from '../context/app';
-import { useStack, type Asked } from '../context/routes';
+import { useStack, type StackRoutes } from '../context/routes';
 import type { Question } from '../domain/question';
 import { useStrings } from '../strings/strings';
 import { LineMark } from '../ui/Roundel';
@@ -16,7 +16,7 @@ interface Props {
   question: Question;
   verdict: Verdict;
   flagged?: boolean;
-  asked?: Asked;
+  asked?: StackRoutes['Reading']['asked'];
   testID?: string;
 }
 

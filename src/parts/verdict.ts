@@ -14,7 +14,7 @@ export function verdictOn(chosen: ChoiceIndex | null | undefined, key: ChoiceInd
   return typeof chosen === 'number' ? 'wrong' : 'blank';
 }
 
-export function lastVerdict(stat: QuestionStat | undefined): Verdict {
-  if (!stat?.attempts) return 'blank';
+export function lastVerdict(stat: QuestionStat): Verdict {
+  if (stat.attempts === 0) return 'blank';
   return stat.lastCorrect ? 'correct' : 'wrong';
 }

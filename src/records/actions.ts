@@ -29,6 +29,7 @@ import {
   ENTITLEMENT,
   MOCKS,
   OPEN_SESSIONS,
+  progressCell,
   SETTINGS,
   STATS,
   STREAK,
@@ -71,7 +72,8 @@ export function createActions(
 
   function changeSession(id: string, change: (session: Session) => Session): void {
     const session = views.openSessions.get().get(id);
-    if (session) void commit(() => put(OPEN_SESSIONS, id, change(session)));
+    if (!session) return;
+    void commit(() => store.setPartialRow(OPEN_SESSIONS.name, id, progressCell(change(session))));
   }
 
   function countDayAsStudied(today: LocalDate): void {

@@ -39,18 +39,24 @@ function single<T>(id: string, schema: Table<T>['schema'], initial: NoInfer<T>):
 
 /** Two cells, so that an answer does not rewrite the list of 600 questions and their shuffles. */
 function sessionTable(name: string): Table<Session> {
+  let last = { text: '', plan: {} };
   return {
     name,
     schema: SessionSchema,
-    toRow: ({ answers, index, elapsedMs, exam, ...plan }) => ({
-      plan: JSON.stringify(plan),
-      progress: JSON.stringify({ answers, index, elapsedMs, exam }),
-    }),
-    fromRow: ({ plan, progress }) => ({
-      ...JSON.parse(String(plan)),
-      ...JSON.parse(String(progress)),
-    }),
+    toRow(session) {
+      const { answers, index, elapsedMs, exam, ...plan } = session;
+      return { plan: JSON.stringify(plan), ...progressCell(session) };
+    },
+    fromRow({ plan: text, progress }) {
+      if (text !== last.text) last = { text: String(text), plan: JSON.parse(String(text)) };
+      return { ...last.plan, ...JSON.parse(String(progress)) };
+    },
   };
+}
+
+/** All that changes while a session is open. */
+export function progressCell({ answers, index, elapsedMs, exam }: Session): Row {
+  return { progress: JSON.stringify({ answers, index, elapsedMs, exam }) };
 }
 
 export const ATTEMPTS: Table<Attempt> = {

@@ -1,15 +1,16 @@
-import { useEffect, useReducer, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useReducer, useState, type ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Services } from '../services/services';
 import { Frame } from './Frame';
 import { launch, shutDown, type Launch } from './launch';
 import { RunningApp } from './RunningApp';
-import { CrashScreen, LaunchFailureScreen, SplashScreen } from './TroubleScreens';
+import { SplashScreen } from './SplashScreen';
+import { CrashScreen, LaunchFailureScreen } from './TroubleScreens';
 
 function Stage({ services, relaunch }: { services: Services; relaunch(): void }): ReactElement {
   const [state, setState] = useState<Launch>({ status: 'opening' });
-  useEffect(() => {
+  useLayoutEffect(() => {
     const launched = launch(services);
     void launched.then(setState);
     // Android remounts the app, in the same process, when the system's font size changes.

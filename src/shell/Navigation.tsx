@@ -33,8 +33,8 @@ function Tabs(): ReactElement {
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Analysis" component={AnalysisScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen name="Analysis" getComponent={() => AnalysisScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );
 }
@@ -50,15 +50,15 @@ export const Navigation = memo(function Navigation(): ReactElement {
     >
       <Stack.Navigator screenLayout={sceneLayout} screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="Quiz" component={QuizScreen} />
-        <Stack.Screen name="Summary" component={SummaryScreen} />
-        <Stack.Screen name="Reading" component={ReadingScreen} />
-        <Stack.Screen name="Plan" component={PlanScreen} />
-        <Stack.Screen name="Field" component={FieldScreen} />
-        <Stack.Screen name="Library" component={LibraryScreen} />
-        <Stack.Screen name="Card" component={CardScreen} />
-        <Stack.Screen name="Premium" component={PremiumScreen} />
-        <Stack.Screen name="Legal" component={LegalScreen} />
+        <Stack.Screen name="Quiz" getComponent={() => QuizScreen} />
+        <Stack.Screen name="Summary" getComponent={() => SummaryScreen} />
+        <Stack.Screen name="Reading" getComponent={() => ReadingScreen} />
+        <Stack.Screen name="Plan" getComponent={() => PlanScreen} />
+        <Stack.Screen name="Field" getComponent={() => FieldScreen} />
+        <Stack.Screen name="Library" getComponent={() => LibraryScreen} />
+        <Stack.Screen name="Card" getComponent={() => CardScreen} />
+        <Stack.Screen name="Premium" getComponent={() => PremiumScreen} />
+        <Stack.Screen name="Legal" getComponent={() => LegalScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

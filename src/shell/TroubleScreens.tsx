@@ -1,6 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
-import { View } from 'react-native';
 
 import type { StorageFault } from '../records/faults';
 import { repairRecords } from '../records/repair';
@@ -10,13 +9,7 @@ import { Button } from '../ui/Button';
 import { Empty } from '../ui/Empty';
 import { Body, Screen, Sign } from '../ui/Screen';
 import { Text } from '../ui/Text';
-import { PALETTES } from '../ui/theme';
 import { RepairButton } from './RepairButton';
-
-/** Carries on the native splash screen's colour while the records open. */
-export function SplashScreen(): ReactElement {
-  return <View style={{ flex: 1, backgroundColor: PALETTES.light.band }} />;
-}
 
 function Trouble(props: Omit<ComponentProps<typeof Empty>, 'icon'>): ReactElement {
   return (

@@ -2,6 +2,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { afterPaint } from './afterPaint';
+import { useShownID } from './Prepared';
 
 function moveFocus(view: View | null): void {
   if (!view) return;
@@ -10,12 +11,13 @@ function moveFocus(view: View | null): void {
 }
 
 /** Takes the keyboard's and the screen reader's focus when it appears, so it is read out first. */
-export function Focus({ style, ...rest }: ViewProps): ReactElement {
+export function Focus({ style, testID, ...rest }: ViewProps): ReactElement {
   const view = useRef<View>(null);
   useEffect(() => afterPaint(() => moveFocus(view.current)), []);
   return (
     <View
       ref={view}
+      testID={useShownID(testID)}
       accessible
       {...(Platform.OS === 'web' && { tabIndex: -1 })}
       style={[styles.unringed, style]}

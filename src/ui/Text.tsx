@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 
 import { joinPhrases } from './phrases';
+import { useShownID } from './Prepared';
 import { themed, type Colour } from './theme';
 
 /** `scale` is the app's own text size. The system's font scale applies on top of it. */
@@ -83,6 +84,7 @@ export function Text({
   colour = 'ink',
   japanese,
   level,
+  testID,
   style,
   children,
   ...rest
@@ -94,7 +96,9 @@ export function Text({
   const joined = phrased && Platform.OS !== 'web' && typeof children === 'string';
   return (
     <NativeText
-      {...(Platform.OS === 'web' ? { lang } : { accessibilityLanguage: lang })}
+      testID={useShownID(testID)}
+      accessibilityLanguage={lang}
+      {...(lang !== language && { lang })}
       aria-label={joined ? children : undefined}
       {...(level && { role: 'heading', 'aria-level': level })}
       style={[

@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 
 import { isDoubleTap, type Tap } from './doubleTap';
+import { useShownID } from './Prepared';
 import { TARGET } from './theme';
 
 /** Shared by all controls, since a double tap's second half lands on whatever the first revealed. */
@@ -39,6 +40,7 @@ export function Touchable({
   role = 'button',
   repeatable = role !== 'button',
   style,
+  testID,
   ...rest
 }: TouchableProps): ReactElement {
   // In a browser, Space presses buttons only, though it should also work a checkbox or a switch.
@@ -50,6 +52,7 @@ export function Touchable({
   return (
     <Pressable
       role={role}
+      testID={useShownID(testID)}
       onPress={(event) => accepts(event, repeatable) && onPress()}
       style={({ pressed }) => [
         styles.target,

@@ -5,7 +5,7 @@ import { Candidate } from './candidate';
 
 export const test = base.extend({
   url: [
-    async ({}, provide) => {
+    async ({ playwright: _ }, provide) => {
       const site = await serve('dev/dist');
       await provide(site.url);
       site.close();

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { FIELD_IDS } from '../../src/domain/question';
@@ -171,7 +171,8 @@ test('12. Text size', async () => {
   await tapRole('radio', 'Extra large');
   await tap('tab-home', 'resume');
   expect(stemSize()).toBeCloseTo(standard * 1.4);
-  const page = screen.UNSAFE_getAllByType(ScrollView).at(-1);
-  for (const at of [0, 1, 2, 3])
-    expect(page.findAllByProps({ testID: `choice-${at}` })).not.toHaveLength(0);
+  const page = screen
+    .UNSAFE_getAllByType(ScrollView)
+    .find((each) => within(each).queryByTestId('stem'));
+  expect(within(page).getAllByTestId(/^choice-/)).toHaveLength(4);
 });

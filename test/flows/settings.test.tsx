@@ -58,6 +58,7 @@ test('a backup carries records and settings to a new phone, after asking, but no
   await tap('backup-export');
   const [[name, parts]] = old.services.files.share.mock.calls;
   expect(name).toBe('environment-exam-quiz-2027-01-10.json');
+  const attempts = old.attempts();
   screen.unmount();
 
   const phone = createPhone();
@@ -70,7 +71,7 @@ test('a backup carries records and settings to a new phone, after asking, but no
   await tap('backup-import', 'confirm');
   expect(screen.getByTestId('text-size-large')).toBeChecked();
   expect(['The backup is restored', 'Free plan'].map(shows)).toEqual([true, true]);
-  expect(phone.attempts()).toEqual(old.attempts());
+  expect(phone.attempts()).toEqual(attempts);
 
   offer(phone, parts.join('').slice(0, -20));
   await tap('backup-import');

@@ -2,8 +2,9 @@ import { act, fireEvent, render, screen, within } from '@testing-library/react-n
 import { AppState } from 'react-native';
 
 import { createAdMob } from '../../platform/ads/adMob';
-import { commonServices } from '../../platform/common';
+import { owner } from '../../platform/owner';
 import { createStorePurchases } from '../../platform/store/storePurchases';
+import { content } from '../../src/bank/content';
 import { App } from '../../src/shell/App';
 import { createFakeAdLibrary } from '../ads/fakeAdLibrary';
 import { createFakeNativeStore } from '../store/fakeNativeStore';
@@ -36,7 +37,8 @@ export function createPhone({ paid = false, platform = 'ios' } = {}) {
   if (paid) store.records = [store.paid()];
   const adLibrary = createFakeAdLibrary();
   const services = {
-    ...commonServices,
+    owner,
+    loadContent: async () => content,
     database: device.database,
     now: device.now,
     random: device.random,

@@ -2,8 +2,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, Platform, StyleSheet, type ListRenderItem } from 'react-native';
 
 import type { Listing } from '../../bank/browse';
-import { useApp } from '../../context/app';
-import { useObserved } from '../../context/useObserved';
+import { useStat } from '../../context/useStat';
 import type { Card } from '../../domain/card';
 import type { Question } from '../../domain/question';
 import { CardRow } from '../../parts/CardRow';
@@ -15,13 +14,13 @@ import { Empty } from '../../ui/Empty';
 import { layout, MARGIN } from '../../ui/theme';
 
 function QuestionResult({ question }: { question: Question }): ReactElement {
-  const stat = useObserved(useApp().records.stats).get(question.id);
+  const stat = useStat(question.id);
   return (
     <QuestionRow
       testID="search-result"
       question={question}
       verdict={lastVerdict(stat)}
-      flagged={stat?.flagged}
+      flagged={stat.flagged}
     />
   );
 }

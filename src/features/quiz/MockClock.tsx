@@ -1,4 +1,4 @@
-import { useEffect, useReducer, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { MOCK_MINUTES } from '../../domain/session';
@@ -10,20 +10,19 @@ import type { Stopwatch } from './useStopwatch';
 const REFERENCE_MS = MOCK_MINUTES * 60_000;
 
 /** Elapsed time against the exam's length. It never ends the mock. */
-export function MockClock({
-  storedMs,
-  stopwatch,
-}: {
-  storedMs: number;
-  stopwatch: Stopwatch;
-}): ReactElement {
+export function MockClock({ stopwatch }: { stopwatch: Stopwatch }): ReactElement {
   const t = useStrings();
-  const [, tick] = useReducer((ticks: number) => ticks + 1, 0);
-  const elapsed = storedMs + stopwatch.running();
-  useEffect(() => {
-    const timer = setTimeout(tick, Math.max(250, 1000 - (elapsed % 1000)));
+  const [elapsed, setElapsed] = useState(stopwatch.total);
+  useLayoutEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    const tick = (): void => {
+      setElapsed(stopwatch.total());
+      timer = setTimeout(tick, Math.max(250, 1000 - (stopwatch.total() % 1000)));
+    };
+    // A page that was prepared ahead holds the time at which it was built.
+    tick();
     return () => clearTimeout(timer);
-  });
+  }, [stopwatch]);
   const text = `${stopwatchText(elapsed)} / ${stopwatchText(REFERENCE_MS)}`;
   return (
     <View accessible role="timer" aria-label={`${t.quiz.elapsed} ${text}`}>

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 
 import { useApp } from '../../context/app';
-import { useObserved } from '../../context/useObserved';
-import { canBeUnsure, UNSEEN, type QuestionStat } from '../../domain/stat';
 import { useStrings } from '../../strings/strings';
 import { ToggleButton } from '../../ui/Button';
 
-export function useStat(questionId: string): QuestionStat {
-  return useObserved(useApp().records.stats).get(questionId) ?? UNSEEN;
+interface Props {
+  questionId: string;
+  value: boolean;
 }
 
-export function FlagToggle({ questionId }: { questionId: string }): ReactElement {
+export function FlagToggle({ questionId, value }: Props): ReactElement {
   const { records } = useApp();
   const { quiz } = useStrings();
   return (
@@ -19,7 +18,7 @@ export function FlagToggle({ questionId }: { questionId: string }): ReactElement
       icon="flag"
       label={quiz.flag}
       aria-label={quiz.flagSpoken}
-      value={useStat(questionId).flagged}
+      value={value}
       onChange={(flagged) => records.setFlag(questionId, flagged)}
     />
   );
@@ -28,20 +27,16 @@ export function FlagToggle({ questionId }: { questionId: string }): ReactElement
 export function UnsureToggle({
   questionId,
   sessionId,
-}: {
-  questionId: string;
-  sessionId: string;
-}): ReactElement | null {
+  value,
+}: Props & { sessionId: string }): ReactElement {
   const { records } = useApp();
   const { quiz } = useStrings();
-  const stat = useStat(questionId);
-  if (!canBeUnsure(stat, sessionId)) return null;
   return (
     <ToggleButton
       testID="unsure"
       icon="unsure"
       label={quiz.unsure}
-      value={stat.lastUnsure}
+      value={value}
       onChange={(unsure) => records.setUnsure(sessionId, questionId, unsure)}
     />
   );

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useStack } from '../../context/routes';
+import type { SessionItem } from '../../domain/session';
 import { useStrings } from '../../strings/strings';
 import { Icon } from '../../ui/Icon';
 import { RouteLine } from '../../ui/RouteLine';
@@ -10,19 +11,18 @@ import { Text } from '../../ui/Text';
 import { layout } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { MockClock } from './MockClock';
-import type { RunProps } from './run';
+import type { Stopwatch } from './useStopwatch';
 
 interface Props {
-  run: RunProps;
+  items: SessionItem[];
+  item: SessionItem;
+  /** Given in a mock, which shows its time. */
+  clock?: Stopwatch;
   exit: 'close' | 'home';
   action?: ReactNode;
 }
 
-export function QuizBand({
-  run: { session, items, item, stopwatch },
-  exit,
-  action,
-}: Props): ReactElement {
+export function QuizBand({ items, item, clock, exit, action }: Props): ReactElement {
   const stack = useStack();
   const t = useStrings();
   const at = items.indexOf(item);
@@ -51,7 +51,7 @@ export function QuizBand({
       </View>
       <View style={[layout.row, styles.route]}>
         <RouteLine stops={items.length} at={at} />
-        {session.mode === '90' && <MockClock storedMs={session.elapsedMs} stopwatch={stopwatch} />}
+        {clock && <MockClock stopwatch={clock} />}
       </View>
     </Band>
   );

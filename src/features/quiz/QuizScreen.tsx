@@ -5,7 +5,7 @@ import { useStack, type ScreenProps } from '../../context/routes';
 import { useObserved } from '../../context/useObserved';
 import { shownItems, unanswered, type Session } from '../../domain/session';
 import { ExamRun } from './exam/ExamRun';
-import { PracticeRun } from './PracticeRun';
+import { PracticeRun } from './practice/PracticeRun';
 import { useStopwatch } from './useStopwatch';
 
 function OpenSession({ session }: { session: Session }): ReactElement | null {
@@ -13,7 +13,9 @@ function OpenSession({ session }: { session: Session }): ReactElement | null {
   const access = useAccess();
   const stack = useStack();
   const stopwatch = useStopwatch(session.id);
-  const items = useMemo(() => shownItems(session, access), [session, access]);
+  // A session's questions never change, so an answer does not list them anew.
+  const [asOpened] = useState(session);
+  const items = useMemo(() => shownItems(asOpened, access), [asOpened, access]);
 
   // A paper with no blanks is still the user's to hand in, so it opens on its last question.
   const resumeAt = unanswered(session, items)[0] ?? (session.exam ? items.at(-1) : undefined);

@@ -3,7 +3,9 @@ import { View } from 'react-native';
 
 import { useAccess } from '../../context/app';
 import type { ScreenProps } from '../../context/routes';
+import { useStat } from '../../context/useStat';
 import { localDate } from '../../domain/calendar';
+import { canBeUnsure, type QuestionStat } from '../../domain/stat';
 import { BackSign } from '../../parts/BackSign';
 import { LockedScreen } from '../../parts/LockedScreen';
 import { lastVerdict } from '../../parts/verdict';
@@ -16,10 +18,9 @@ import { layout } from '../../ui/theme';
 import { Background } from './explanation/Background';
 import { Gist } from './explanation/Gist';
 import { FieldLine } from './FieldLine';
-import { FlagToggle, UnsureToggle, useStat } from './QuestionToggles';
+import { FlagToggle, UnsureToggle } from './QuestionToggles';
 
-function OwnRecord({ questionId }: { questionId: string }): ReactElement {
-  const stat = useStat(questionId);
+function OwnRecord({ stat }: { stat: QuestionStat }): ReactElement {
   const { calendar, explanation } = useStrings();
   return (
     <Section title={explanation.record}>
@@ -42,6 +43,7 @@ function OwnRecord({ questionId }: { questionId: string }): ReactElement {
 export function ReadingScreen({ route, navigation }: ScreenProps<'Reading'>): ReactElement {
   const { questionId, asked } = route.params;
   const question = useAccess().question(questionId);
+  const stat = useStat(questionId);
   const t = useStrings();
   if (!question) return <LockedScreen title={t.explanation.title} />;
   return (
@@ -53,13 +55,19 @@ export function ReadingScreen({ route, navigation }: ScreenProps<'Reading'>): Re
           <Text variant="stem">{question.stem}</Text>
           <Gist question={question} chosen={asked?.chosen ?? null} />
         </View>
-        <OwnRecord questionId={questionId} />
+        <OwnRecord stat={stat} />
         <Background question={question} asked={asked} />
       </Body>
       <Footer>
         <View style={layout.row}>
-          <FlagToggle questionId={questionId} />
-          {asked && <UnsureToggle questionId={questionId} sessionId={asked.sessionId} />}
+          <FlagToggle questionId={questionId} value={stat.flagged} />
+          {asked && canBeUnsure(stat, asked.sessionId) && (
+            <UnsureToggle
+              value={stat.lastUnsure}
+              questionId={questionId}
+              sessionId={asked.sessionId}
+            />
+          )}
           <Button label={t.common.done} onPress={navigation.goBack} style={layout.fill} />
         </View>
       </Footer>

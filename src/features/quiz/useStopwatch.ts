@@ -5,13 +5,13 @@ import { AppState } from 'react-native';
 import { useApp } from '../../context/app';
 
 export interface Stopwatch {
-  /** Milliseconds not yet stored with the session. */
-  running(): number;
-  /** The same, handed over to be stored: the count begins again. */
+  /** The session's milliseconds so far. */
+  total(): number;
+  /** Hands over the milliseconds not yet stored with the session, to be stored. */
   lap(): number;
 }
 
-function createStopwatch(): Stopwatch & { start(): void; stop(): number } {
+function createStopwatch(stored: () => number): Stopwatch & { start(): void; stop(): number } {
   let since: number | null = null;
   const running = (): number => (since === null ? 0 : performance.now() - since);
   const restart = (from: number | null): number => {
@@ -20,7 +20,7 @@ function createStopwatch(): Stopwatch & { start(): void; stop(): number } {
     return spent;
   };
   return {
-    running,
+    total: () => stored() + running(),
     lap: () => restart(performance.now()),
     stop: () => restart(null),
     start: () => void (since ??= performance.now()),
@@ -30,7 +30,9 @@ function createStopwatch(): Stopwatch & { start(): void; stop(): number } {
 /** Counts the time for which the session is on screen and the app in the foreground. */
 export function useStopwatch(sessionId: string): Stopwatch {
   const { records } = useApp();
-  const [stopwatch] = useState(createStopwatch);
+  const [stopwatch] = useState(() =>
+    createStopwatch(() => records.openSessions.get().get(sessionId)?.elapsedMs ?? 0),
+  );
   useFocusEffect(
     useCallback(() => {
       const pause = (): void => records.addTime(sessionId, stopwatch.stop());

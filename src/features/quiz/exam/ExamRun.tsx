@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useApp } from '../../../context/app';
+import { useStat } from '../../../context/useStat';
 import { unanswered, type SessionItem } from '../../../domain/session';
 import { useStrings } from '../../../strings/strings';
 import { Button, IconButton, SignButton, ToggleButton } from '../../../ui/Button';
@@ -16,10 +17,10 @@ import { useConfirmLeave } from '../useConfirmLeave';
 import { ExamGrid } from './ExamGrid';
 
 /** A mock under exam conditions: answers are drafts, and there is no verdict until hand-in. */
-export function ExamRun(run: RunProps): ReactElement {
-  const { session, items, item, stopwatch, show, finish } = run;
+export function ExamRun({ session, items, item, stopwatch, show, finish }: RunProps): ReactElement {
   const { question, position } = item;
   const { records } = useApp();
+  const { flagged } = useStat(question.id);
   const dialogs = useDialogs();
   const t = useStrings();
   const [onGrid, setOnGrid] = useState(false);
@@ -47,7 +48,7 @@ export function ExamRun(run: RunProps): ReactElement {
   if (onGrid) {
     return (
       <Screen>
-        <QuizBand run={run} exit="close" />
+        <QuizBand items={items} item={item} clock={stopwatch} exit="close" />
         <ExamGrid session={session} items={items} onOpen={open} />
         <Footer>
           <View style={layout.row}>
@@ -66,7 +67,9 @@ export function ExamRun(run: RunProps): ReactElement {
   return (
     <Screen>
       <QuizBand
-        run={run}
+        items={items}
+        item={item}
+        clock={stopwatch}
         exit="close"
         action={
           <SignButton
@@ -85,7 +88,7 @@ export function ExamRun(run: RunProps): ReactElement {
       />
       <Footer>
         <View style={layout.row}>
-          <FlagToggle questionId={question.id} />
+          <FlagToggle questionId={question.id} value={flagged} />
           <ToggleButton
             icon="bookmark"
             label={t.exam.mark}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Asked } from '../../../context/routes';
-import type { Question } from '../../../domain/question';
+import type { ChoiceIndex } from '../../../domain/question';
+import type { SessionItem } from '../../../domain/session';
 import { verdictOn, VERDICTS } from '../../../parts/verdict';
 import { useStrings } from '../../../strings/strings';
 import { useAfterPaint } from '../../../ui/afterPaint';
@@ -17,11 +17,11 @@ import { Background } from './Background';
 import { Gist } from './Gist';
 
 interface Props {
-  question: Question;
-  asked: Asked;
+  item: SessionItem;
+  chosen: ChoiceIndex;
 }
 
-function BelowTheFold({ question, asked }: Props): ReactElement | null {
+function BelowTheFold({ item: { question, order }, chosen }: Props): ReactElement | null {
   const t = useStrings();
   if (!useAfterPaint()) return null;
   return (
@@ -29,15 +29,16 @@ function BelowTheFold({ question, asked }: Props): ReactElement | null {
       <Section title={t.explanation.question}>
         <Text variant="reading">{question.stem}</Text>
       </Section>
-      <Background question={question} asked={asked} />
+      <Background question={question} asked={{ order, chosen }} />
     </>
   );
 }
 
 /** The explanation straight after an answer: the verdict first, the question again below. */
-export function AnswerView({ question, asked }: Props): ReactElement {
+export function AnswerView({ item, chosen }: Props): ReactElement {
+  const { question } = item;
   const t = useStrings();
-  const verdict = verdictOn(asked.chosen, question.correctIndex);
+  const verdict = verdictOn(chosen, question.correctIndex);
   const { icon, colour } = VERDICTS[verdict];
   return (
     <Body>
@@ -50,9 +51,9 @@ export function AnswerView({ question, asked }: Props): ReactElement {
             {t.explanation[verdict]}
           </Text>
         </Focus>
-        <Gist question={question} chosen={asked.chosen} />
+        <Gist question={question} chosen={chosen} />
       </View>
-      <BelowTheFold question={question} asked={asked} />
+      <BelowTheFold item={item} chosen={chosen} />
     </Body>
   );
 }
