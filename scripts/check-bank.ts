@@ -2,8 +2,10 @@
 import { loadBank } from '../src/bank/bank';
 import { content } from '../src/bank/content';
 import { FIELD_IDS } from '../src/domain/question';
+import { sum } from '../src/domain/sum';
 import { keyTerms, untaught } from './bank/coverage';
 import { fieldFaults } from './bank/fieldFaults';
+import { ledgerFaults, readLedger } from './bank/ledger';
 import { questionFaults } from './bank/questionFaults';
 import { asPercent, trickFaults, trickScores } from './bank/tricks';
 
@@ -38,9 +40,13 @@ const missing = untaught(terms, bank.questions);
 console.log(`Key terms taught: ${terms.length - missing.length} of ${terms.length}`);
 console.log(`Not taught: ${missing.join('、') || 'none'}`);
 
+const ledger = fieldIds.flatMap(readLedger);
+const total = (count: 'claims' | 'confirmed'): number => sum(ledger.map((entry) => entry[count]));
+console.log(`Claims confirmed in an opened source: ${total('confirmed')} of ${total('claims')}`);
+
 const faults = [
   ...questionFaults(bank).filter((fault) => fieldIds.some((id) => fault.includes(`f${id}-`))),
-  ...fieldIds.flatMap((id) => fieldFaults(bank, id)),
+  ...fieldIds.flatMap((id) => [...fieldFaults(bank, id), ...ledgerFaults(bank, id)]),
   ...trickFaults(groups),
 ];
 console.log([...faults, `${faults.length} faults`].join('\n'));

@@ -17,6 +17,7 @@ export const InstantSchema = v.pipe(
   v.string(),
   v.isoTimestamp(),
   v.check((time) => !Number.isNaN(Date.parse(time))),
+  v.transform((time) => new Date(time).toISOString()),
 );
 
 export function localDate(time: Date): LocalDate {

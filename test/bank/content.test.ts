@@ -1,5 +1,6 @@
 import { COVERAGE_TARGET, keyTerms, untaught } from '../../scripts/bank/coverage';
 import { fieldFaults } from '../../scripts/bank/fieldFaults';
+import { ledgerFaults } from '../../scripts/bank/ledger';
 import { questionFaults } from '../../scripts/bank/questionFaults';
 import { trickFaults, trickScores } from '../../scripts/bank/tricks';
 import { indexBank, loadBank } from '../../src/bank/bank';
@@ -17,6 +18,10 @@ describe('the shipped bank', () => {
       expect(fieldFaults(bank, fieldId)).toEqual([]);
     },
   );
+
+  test('has a source on record for every key', () => {
+    expect(FIELD_IDS.flatMap((fieldId) => ledgerFaults(bank, fieldId))).toEqual([]);
+  });
 
   test('cannot be passed by tricks', () => {
     expect(trickFaults(trickScores(bank.questions))).toEqual([]);

@@ -5,15 +5,17 @@ import { FORMS } from '../../src/domain/question';
 import { en } from '../../src/strings/en';
 import { ja } from '../../src/strings/ja';
 import { bank } from '../support/bank';
+import { historyAsking } from '../support/history';
 import { test } from './fixtures';
-import { historyAsking, longest, tour } from './tour';
+import { longest, tour } from './tour';
 
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 /** Text that runs out of any box around it. A list's two-line preview is shortened on purpose. */
 function clippedTexts() {
-  const texts = [...document.querySelectorAll('[dir=auto]')].filter((text) =>
-    text.checkVisibility(),
+  const holdsText = (element) => [...element.childNodes].some((node) => node instanceof Text);
+  const texts = [...document.querySelectorAll('body *')].filter(
+    (each) => holdsText(each) && each.checkVisibility(),
   );
   return texts.flatMap((text) => {
     const own = text.getBoundingClientRect();
@@ -21,7 +23,7 @@ function clippedTexts() {
     for (let box = text.parentElement; box; box = box.parentElement) {
       const { left, right, top, bottom } = box.getBoundingClientRect();
       const { overflowY, position, display } = getComputedStyle(box);
-      if (display === 'contents') continue;
+      if (display === 'contents' || display === 'inline') continue;
       if (own.left < left - 1 || own.right > right + 1) return text.textContent;
       if (overflowY === 'auto') break;
       if (own.top < top - 1 || own.bottom > bottom + 1) return text.textContent;
@@ -55,6 +57,14 @@ for (const [locale, strings] of Object.entries({ 'ja-JP': ja, 'en-GB': en })) {
     });
   }
 }
+
+test('the clipping check sees text that is cut off', async ({ user, page }) => {
+  await user.tap('start');
+  await user
+    .find('choice-0')
+    .evaluate(({ style }) => Object.assign(style, { minHeight: 0, height: '8px' }));
+  expect(await page.evaluate(clippedTexts)).toEqual([await user.find('choice-0').textContent()]);
+});
 
 test('verdict, pick, correct choice, Point and Next are in view together, for the longest of each form', async ({
   user,

@@ -8,6 +8,9 @@ import { bank } from '../support/bank';
 
 export const PHONE = { viewport: { width: 390, height: 844 }, timezoneId: 'Asia/Tokyo' };
 
+// Histories are made up in this process, and their days must be the browser's.
+process.env.TZ = PHONE.timezoneId;
+
 /** Someone using the app in a browser. Tests, benchmarks and screenshots all go through it. */
 export class Candidate {
   private readonly taps: Tap[] = [];

@@ -1,18 +1,9 @@
-import { seededRandom } from '../../bench/simulation/seededRandom';
 import { FORMS } from '../../src/domain/question';
-import { createSession } from '../../src/domain/session';
 import { bank } from '../support/bank';
-import { madeUpHistory } from '../support/history';
+import { historyAsking } from '../support/history';
 
 export const longest = (items, text) =>
   items.reduce((most, item) => (text(item).length > text(most).length ? item : most));
-
-/** Some weeks of study, and an unfinished session of these questions. */
-export function historyAsking(questions, settings = {}) {
-  const history = madeUpHistory(1100, new Date());
-  history.sessions.push(createSession({ mode: 'list', questions }, new Date(), seededRandom(1)));
-  return { ...history, settings: { ...history.settings, ...settings } };
-}
 
 /** Visits every screen and dialog, with the longest texts of the bank, and calls `look` at each. */
 export async function tour(user, t, textSize, look) {

@@ -25,6 +25,7 @@ function edited(change) {
 
 test.each([
   ['as exported', text],
+  ['with its times respelled', text.replaceAll('.000Z', '+00:00')],
   ['re-indented with tabs and CRLF', indented(text, '\t')],
   ['with a byte order mark', `\uFEFF${text}`],
   [

@@ -1,10 +1,10 @@
 import { seededRandom } from '../../bench/simulation/seededRandom';
 import { attemptAt } from '../../src/domain/attempt';
 import { localDate } from '../../src/domain/calendar';
-import type { ChoiceIndex } from '../../src/domain/question';
+import type { ChoiceIndex, Question } from '../../src/domain/question';
 import { shuffled } from '../../src/domain/random';
 import { createSession, ended, withAnswer, withTime } from '../../src/domain/session';
-import { DEFAULT_SETTINGS } from '../../src/domain/settings';
+import { DEFAULT_SETTINGS, type Settings } from '../../src/domain/settings';
 import { emptyHistory, type History } from '../../src/records/history';
 import { premium } from './bank';
 
@@ -44,4 +44,11 @@ export function madeUpHistory(attempts: number, now: Date, access = premium): Hi
     ...new Set(history.attempts.slice(0, 12).map((attempt) => attempt.questionId)),
   ].sort();
   return history;
+}
+
+/** Some weeks of study, and an unfinished session of these questions. */
+export function historyAsking(questions: Question[], settings: Partial<Settings> = {}): History {
+  const history = madeUpHistory(1100, new Date());
+  history.sessions.push(createSession({ mode: '10', questions }, new Date(), seededRandom(1)));
+  return { ...history, settings: { ...history.settings, ...settings } };
 }

@@ -26,7 +26,7 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>): ReactElement {
   return (
     <Screen>
       <BackSign title={t.plan.title} />
-      <Body>
+      <Body contentContainerStyle={{ gap: 16 }}>
         <Text variant="note" colour="muted">
           {t.plan.about}
         </Text>
@@ -63,13 +63,13 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>): ReactElement {
               onPress={() => records.changeSettings({ examDate: null })}
             />
           </View>
-          <Calendar
-            value={examDate}
-            today={useObserved(today)}
-            words={t.calendar}
-            onChange={(date) => records.changeSettings({ examDate: date })}
-          />
         </Section>
+        <Calendar
+          value={examDate}
+          today={useObserved(today)}
+          words={t.calendar}
+          onChange={(date) => records.changeSettings({ examDate: date })}
+        />
       </Body>
       <Footer>
         <Button label={t.common.done} onPress={navigation.goBack} />
