@@ -19,7 +19,7 @@ export interface Ability {
 
 const PRIOR = {
   /** Nearly every candidate starts somewhere between guessing and a comfortable pass. */
-  level: { mean: 0.57, variance: 0.13 ** 2 },
+  level: { mean: 0.56, variance: 0.13 ** 2 },
   /** What a whole topic's explanations add on its new questions: little, until answers show more. */
   slope: { mean: 0.06, variance: 0.08 ** 2 },
 };

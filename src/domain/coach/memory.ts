@@ -36,7 +36,7 @@ interface Likelihood {
   guessing: number;
 }
 
-/** Before any answer. About this much of the exam is general knowledge. */
+/** Lower than a typical first score, much of which is luck or knowledge too hazy to last. */
 const KNOWN_AT_FIRST = 0.3;
 /** Short of certainty, so that later answers can always overturn the belief. */
 const LEAST_DOUBT = 0.001;
@@ -44,7 +44,7 @@ const LEAST_DOUBT = 0.001;
 const GUESS_RATE = 0.45;
 /** Misreading the stem, or tapping the wrong row on a train. */
 const SLIP_RATE = 0.07;
-/** Doubt is admitted this much as often for a known answer as for a guess. */
+/** How often a known answer is marked as unsure, relative to a guessed one. */
 const UNSURE_WHEN_KNOWING = 0.12;
 /** Four decimals keep the stored JSON short. */
 const PRECISION = 1e4;

@@ -9,9 +9,9 @@ import type { Memory } from './memory';
 
 /**
  * Discounts a first reading: the question may be known already, and FSRS's long tail promises more
- * from a single reading than any of the simulated learners kept.
+ * from a single reading than most simulated learners keep.
  */
-const FIRST_READING_WEIGHT = 0.25;
+const FIRST_READING_WEIGHT = 0.27;
 
 /** What answering a question again now adds to the chance of knowing it on exam day. */
 export function worthOfReview(memory: Memory, time: number, daysLeft: number): number {
