@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { FileService } from '../../src/services/files';
 
@@ -19,7 +20,11 @@ export const files: FileService = {
   },
   async pick() {
     // Any type is offered, since a renamed backup no longer looks like JSON to the system.
-    const asset = (await getDocumentAsync()).assets?.[0];
-    return asset ? new File(asset.uri) : null;
+    // Android can read the file where it is, so one that is too large is never copied.
+    const asset = (await getDocumentAsync({ copyToCacheDirectory: Platform.OS === 'ios' }))
+      .assets?.[0];
+    if (!asset) return null;
+    const file = new File(asset.uri);
+    return { size: asset.size ?? file.size, text: () => file.text() };
   },
 };

@@ -18,6 +18,9 @@ export interface Access extends Bank, QuestionSource {
   outline: readonly QuestionOutline[];
   lockedCards: readonly Pick<Card, 'questionIds'>[];
   allows(mode: Mode): boolean;
+  visibleAmong(ids: readonly string[]): Question[];
+  /** Locked questions included. */
+  idsInTopic(topicId: string): string[];
 }
 
 function withoutPremiumText(question: Question): Question {
@@ -35,9 +38,19 @@ export function accessTo(bank: Bank, premium: boolean): Access {
   return {
     ...visible,
     premium,
-    outline: bank.questions,
-    lockedCards: bank.cards.filter((card) => !visible.cards.includes(card)),
-    revisionOf: (id) => bank.question(id)?.revision,
+    outline: bank.questions.map(({ id, fieldId, topic }) => ({ id, fieldId, topic })),
+    lockedCards: bank.cards
+      .filter((card) => !visible.cards.includes(card))
+      .map(({ questionIds }) => ({ questionIds })),
+    isUnchanged(id, revision, key) {
+      const question = bank.question(id);
+      return (
+        question !== undefined && question.revision === revision && question.correctIndex === key
+      );
+    },
+    visibleAmong: (ids) => ids.flatMap((id) => visible.question(id) ?? []),
+    idsInTopic: (topicId) =>
+      bank.questions.filter(({ topic }) => topic === topicId).map(({ id }) => id),
     allows: (mode) => premium || !PREMIUM_MODES.includes(mode),
   };
 }

@@ -1,5 +1,6 @@
 import type { Card } from '../domain/card';
 import type { FieldId } from '../domain/question';
+import type { Mode } from '../domain/session';
 import { UNSEEN, type QuestionStat, type Stats } from '../domain/stat';
 import type { Access, QuestionOutline } from './access';
 import { search, type Found } from './search';
@@ -14,6 +15,9 @@ const ON_SHELF = {
 
 export type Shelf = keyof typeof ON_SHELF;
 export const SHELVES = Object.keys(ON_SHELF) as Shelf[];
+
+/** Practising flagged questions is Weak mode, and so premium, whichever screen starts it. */
+export const modeFor = (shelf: Shelf): Mode => (shelf === 'flagged' ? 'weak' : 'list');
 
 export interface Scope {
   fieldId?: FieldId;

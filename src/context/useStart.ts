@@ -29,9 +29,6 @@ export function useStart(): Start {
   const stack = useStack();
   const t = useStrings();
 
-  const visible = (ids: readonly string[]): Question[] =>
-    ids.flatMap((id) => access.question(id) ?? []);
-
   async function start(request: SessionRequest): Promise<void> {
     if (!stack.isFocused()) return;
     if (!access.allows(request.mode)) return stack.navigate('Premium');
@@ -67,18 +64,14 @@ export function useStart(): Start {
     start({
       mode,
       wrongFirst: true,
-      questions: wrongFirst(visible(ids), lastAnswerIn(records.stats.get()), random),
+      questions: wrongFirst(access.visibleAmong(ids), lastAnswerIn(records.stats.get()), random),
     });
 
   return {
     selection,
     list,
     fieldReview: (fieldId) => selection({ mode: '10', fieldIds: [fieldId], wrongFirst: true }),
-    topic: (topicId) =>
-      list(
-        'topic',
-        access.outline.filter(({ topic }) => topic === topicId).map(({ id }) => id),
-      ),
+    topic: (topicId) => list('topic', access.idsInTopic(topicId)),
     plan(count) {
       const { examDate } = records.settings.get();
       const memoryOf = memoryIn(records.stats.get());
@@ -90,7 +83,7 @@ export function useStart(): Start {
         count,
         random,
       });
-      return start({ mode: 'plan', questions: visible(ids) });
+      return start({ mode: 'plan', questions: access.visibleAmong(ids) });
     },
   };
 }

@@ -61,3 +61,9 @@ export function withLostAttempts(
   if (lost.length === 0) return attempts;
   return attempts.sort((a, b) => Date.parse(a.answeredAt) - Date.parse(b.answeredAt));
 }
+
+/** Whether an open session has yet to give this attempt. */
+export function isStillToCome({ sessionId, questionId }: Attempt, open: Session): boolean {
+  if (sessionId !== open.id) return false;
+  return open.exam !== null || open.answers[open.questionIds.indexOf(questionId)] === null;
+}

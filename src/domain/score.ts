@@ -10,6 +10,8 @@ import { sum } from './sum';
 export const PASS_MARK = 70;
 const ATTEMPTS_TO_JUDGE = 10;
 const MOCKS_PLOTTED = 10;
+/** An update may take a few questions from a mock. One that a refund cut short is no mock. */
+const SHORTEST_MOCK = 80;
 
 export interface Score {
   correct: number;
@@ -84,10 +86,11 @@ export const MockResultSchema = v.object({
 });
 export type MockResult = v.InferOutput<typeof MockResultSchema>;
 
-/** The latest mocks, with this session among them if it is a finished mock. */
+/** The latest mocks, with this session among them if it is a complete mock. */
 export function withMock(mocks: MockResult[], session: Session): MockResult[] {
-  const { mode, state, endedAt, questionIds } = session;
-  if (mode !== '90' || state !== 'finished' || !endedAt || questionIds.length === 0) return mocks;
+  const { mode, state, endedAt, answers } = session;
+  const isComplete = state === 'finished' || !answers.includes(null);
+  if (mode !== '90' || !isComplete || !endedAt || answers.length < SHORTEST_MOCK) return mocks;
   return [...mocks, { endedAt, ...totalOf(sessionScores(session)) }].slice(-MOCKS_PLOTTED);
 }
 

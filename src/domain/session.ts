@@ -139,8 +139,16 @@ function firstBlank(answers: Session['answers']): number {
 export interface QuestionSource {
   /** Undefined for a question that is locked or gone. */
   question(id: string): Question | undefined;
-  /** Undefined only for a question that is gone. */
-  revisionOf(id: string): number | undefined;
+  /** Whether the bank, locked or not, still has the question as it was. */
+  isUnchanged(id: string, revision?: number, key?: ChoiceIndex): boolean;
+}
+
+function isUnchanged(
+  { questionIds, revisions, keys }: Session,
+  position: number,
+  source: QuestionSource,
+): boolean {
+  return source.isUnchanged(questionIds[position]!, revisions[position], keys[position]);
 }
 
 export interface SessionItem {
@@ -154,7 +162,7 @@ export function shownItems(session: Session, source: QuestionSource): SessionIte
   const items: SessionItem[] = [];
   session.questionIds.forEach((id, position) => {
     const question = source.question(id);
-    if (question && question.revision === session.revisions[position]) {
+    if (question && isUnchanged(session, position, source)) {
       items.push({ position, question, order: session.order[position]! });
     }
   });
@@ -163,6 +171,18 @@ export function shownItems(session: Session, source: QuestionSource): SessionIte
 
 export function unanswered(session: Session, items: readonly SessionItem[]): SessionItem[] {
   return items.filter(({ position }) => session.answers[position] === null);
+}
+
+/** Whether going on without premium would only cut the session short, or hand in part of a paper. */
+export function waitsForPremium(session: Session, source: QuestionSource): boolean {
+  const anyLocked = session.questionIds.some(
+    (id, at) =>
+      session.answers[at] === null && !source.question(id) && isUnchanged(session, at, source),
+  );
+  return (
+    anyLocked &&
+    (session.exam !== null || unanswered(session, shownItems(session, source)).length === 0)
+  );
 }
 
 /** Wrong answers. A blank was never an answer. */
@@ -175,7 +195,7 @@ export function mistakes(session: Session, items: readonly SessionItem[]): Sessi
 /** Ends a session. A question that it had to skip leaves it, and so does not count as a miss. */
 export function ended(session: Session, state: Ending, source: QuestionSource, now: Date): Session {
   const counts = session.questionIds.map((id, position) => {
-    const isCurrent = source.revisionOf(id) === session.revisions[position];
+    const isCurrent = isUnchanged(session, position, source);
     if (session.answers[position] === null) return isCurrent && source.question(id) !== undefined;
     return isCurrent || session.exam === null;
   });

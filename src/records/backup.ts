@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 
+import { isStillToCome, type Attempt } from '../domain/attempt';
 import { InstantSchema, localDate } from '../domain/calendar';
+import { displacedBy, type Session } from '../domain/session';
 import type { PickedFile } from '../services/files';
 import { HistorySchema, type History, type OnProgress } from './history';
 import { pagesOf } from './rows';
@@ -83,6 +85,17 @@ function validated<T>(
   throw new BackupError('invalid', path.concat(v.getDotPath(result.issues[0]) ?? []).join('.'));
 }
 
+/** A session that could still give an attempt which the log already has would count it twice. */
+function checkOpenSessions(sessions: Session[], attempts: Attempt[]): void {
+  const open = sessions.filter(({ state }) => state === 'active');
+  const wrong = open.find(
+    (session) =>
+      displacedBy(session.mode, open) !== session ||
+      attempts.some((attempt) => isStillToCome(attempt, session)),
+  );
+  if (wrong) throw new BackupError('invalid', `sessions.${sessions.indexOf(wrong)}`);
+}
+
 /** Reads and validates a whole file, or rejects with a BackupError. It changes nothing. */
 export async function readBackup(file: PickedFile, onProgress: OnProgress): Promise<Backup> {
   const json = await readJson(file);
@@ -111,5 +124,6 @@ export async function readBackup(file: PickedFile, onProgress: OnProgress): Prom
 
   const sessions = await list('sessions', HistorySchema.entries.sessions.item);
   const attempts = await list('attempts', HistorySchema.entries.attempts.item);
+  checkOpenSessions(sessions, attempts);
   return { exportedAt, history: { ...outline, sessions, attempts } };
 }

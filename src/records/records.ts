@@ -2,6 +2,7 @@ import type { Services } from '../services/services';
 import { createActions, type Actions } from './actions';
 import { emptyHistory, readHistory, writeHistory, type History, type OnProgress } from './history';
 import { moveToNewFile } from './repair';
+import { salvage } from './salvage';
 import { openStorage, type Storage } from './storage';
 import { createViews, type Views } from './views';
 
@@ -13,7 +14,7 @@ export interface Records
   /** Clears everything but the settings and the entitlement. */
   reset(): Promise<void>;
   /** Moves the records, saved or not, out of a damaged file. They must then be opened again. */
-  repair(): Promise<void>;
+  repair(): Promise<number>;
 }
 
 /** Rejects, leaving the file as it is, unless the records can be read whole. */
@@ -23,7 +24,7 @@ export async function openRecords(
   const database = await services.database.open();
   try {
     const storage = await openStorage(database);
-    const { store, saveFault, flush, isSaved, close, read, rewrite } = storage;
+    const { store, saveFault, flush, isSaved, close, read, rewrite, betweenSaves } = storage;
     const views = createViews(store);
     return {
       ...views,
@@ -32,11 +33,17 @@ export async function openRecords(
       flush,
       isSaved,
       close,
-      exportHistory: (onProgress) => read((sql) => readHistory(sql, views, onProgress)),
+      exportHistory: (onProgress) =>
+        read((sql) => readHistory(sql, views, onProgress)).catch(async (error: unknown) => {
+          if (isSaved()) throw error;
+          // A file that cannot be written must not trap the records.
+          return (await betweenSaves(() => salvage(database, store.getTables()))).history;
+        }),
       importHistory: (history, onProgress) =>
         rewrite((sql) => writeHistory(sql, history, onProgress)),
       reset: () => rewrite((sql) => writeHistory(sql, emptyHistory(views.settings.get()))),
-      repair: () => moveToNewFile(database, services.database, store.getTables()),
+      repair: () =>
+        betweenSaves(() => moveToNewFile(database, services.database, store.getTables())),
     };
   } catch (error) {
     await database.closeAsync().catch(() => {});

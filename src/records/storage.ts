@@ -4,7 +4,7 @@ import { createExpoSqlitePersister } from 'tinybase/persisters/persister-expo-sq
 import { createStore, type Changes, type Store, type Tables } from 'tinybase/store';
 
 import { variable, type Observable } from '../domain/observable';
-import { createQueue } from '../domain/queue';
+import { createQueue, type Queue } from '../domain/queue';
 import type { Database } from '../services/database';
 import { connect, inTransaction, type Sql } from './connection';
 import { faultOf, type StorageFault } from './faults';
@@ -14,7 +14,7 @@ import { ENTITLEMENT, LOADED_TABLES, LOG_TABLES } from './tables';
 /** A tinybase store whose every change reaches SQLite whole and in order, or is reported. */
 export interface Storage {
   store: Store;
-  /** Why changes are waiting in memory, or null while saving works. */
+  /** What is wrong with the file, or null while all is well. */
   saveFault: Observable<StorageFault | null>;
   /** One transaction. Memory changes at once; the result says whether the change is on disk. */
   commit(change: () => void): Promise<boolean>;
@@ -25,6 +25,7 @@ export interface Storage {
   read<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
   /** Rewrites all but the entitlement in one transaction. `work` returns the new loaded tables. */
   rewrite(work: (sql: Sql) => Promise<Tables>): Promise<void>;
+  betweenSaves: Queue;
   close(): Promise<void>;
 }
 
@@ -72,6 +73,7 @@ export async function openStorage(database: Database): Promise<Storage> {
   const enqueue = createQueue();
   const saveFault = variable<StorageFault | null>(null);
   let unsaved: Changes[] = [];
+  let logIsDamaged = false;
 
   async function saveAll(): Promise<void> {
     try {
@@ -84,7 +86,18 @@ export async function openStorage(database: Database): Promise<Storage> {
       throw error;
     }
     LOG_TABLES.forEach((name) => store.delTable(name));
-    saveFault.set(null);
+    saveFault.set(logIsDamaged ? 'damaged' : null);
+  }
+
+  /** Launch never reads the log, so this work may be the first to find damage in it. */
+  async function overWholeLog<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
+    try {
+      return await inTransaction(sql, () => work(sql));
+    } catch (error) {
+      logIsDamaged ||= faultOf(error) === 'damaged';
+      if (logIsDamaged) saveFault.set('damaged');
+      throw error;
+    }
   }
 
   const flush = (): Promise<boolean> =>
@@ -106,18 +119,11 @@ export async function openStorage(database: Database): Promise<Storage> {
       });
       return flush();
     },
-    read: (work) =>
-      enqueue(async () => {
-        await saveAll();
-        return inTransaction(sql, () => work(sql)).catch((error: unknown) => {
-          // Launch never reads the log, so a backup may be the first to find damage in it.
-          if (faultOf(error) === 'damaged') saveFault.set('damaged');
-          throw error;
-        });
-      }),
+    read: (work) => enqueue(() => saveAll().then(() => overWholeLog(work))),
+    betweenSaves: enqueue,
     async rewrite(work) {
       await enqueue(async () => {
-        const tables = await inTransaction(sql, () => work(sql));
+        const tables = await overWholeLog(work);
         const { name, id } = ENTITLEMENT;
         const entitlement = store.getRow(name, id);
         unsaved = unsaved.filter(([changed]) => changed[name]?.[id]);

@@ -1,6 +1,7 @@
 import { useLayoutEffect, useReducer, useState, type ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { createQueue } from '../domain/queue';
 import type { Services } from '../services/services';
 import { Frame } from './Frame';
 import { launch, shutDown, type Launch } from './launch';
@@ -8,13 +9,16 @@ import { RunningApp } from './RunningApp';
 import { SplashScreen } from './SplashScreen';
 import { CrashScreen, LaunchFailureScreen } from './TroubleScreens';
 
+/** A launch must not read the records until the one before it has finished saving. */
+const inTurn = createQueue();
+
 function Stage({ services, relaunch }: { services: Services; relaunch(): void }): ReactElement {
   const [state, setState] = useState<Launch>({ status: 'opening' });
   useLayoutEffect(() => {
-    const launched = launch(services);
+    const launched = inTurn(() => launch(services));
     void launched.then(setState);
     // Android remounts the app, in the same process, when the system's font size changes.
-    return () => void launched.then(shutDown);
+    return () => void inTurn(() => launched.then(shutDown));
   }, [services]);
 
   switch (state.status) {

@@ -9,7 +9,7 @@ export function RepairButton({
   repair,
   relaunch,
 }: {
-  repair(): Promise<void>;
+  repair(): Promise<number>;
   relaunch(): void;
 }): ReactElement {
   const dialogs = useDialogs();
@@ -24,7 +24,12 @@ export function RepairButton({
     };
     if (!(await dialogs.ask(prompt))) return;
     try {
-      await dialogs.during(trouble.repair, repair);
+      const answers = await dialogs.during(trouble.repair, repair);
+      await dialogs.ask({
+        title: trouble.repairedTitle,
+        body: trouble.repaired(answers),
+        confirm: common.ok,
+      });
       relaunch();
     } catch (error) {
       await dialogs.ask({

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useApp } from '../context/app';
 import { useObserved } from '../context/useObserved';
+import { isRepairable } from '../records/faults';
 import { useStrings } from '../strings/strings';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -21,7 +22,7 @@ export function SaveFailure({ relaunch }: { relaunch(): void }): ReactElement | 
       }
     >
       <Button label={common.retry} onPress={records.flush} />
-      {fault === 'damaged' && <RepairButton repair={records.repair} relaunch={relaunch} />}
+      {isRepairable(fault) && <RepairButton repair={records.repair} relaunch={relaunch} />}
     </Notice>
   );
 }

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 
-import type { StorageFault } from '../records/faults';
+import { isRepairable, type StorageFault } from '../records/faults';
 import { repairRecords } from '../records/repair';
 import type { DatabaseFiles } from '../services/database';
 import { useStrings } from '../strings/strings';
@@ -37,7 +37,7 @@ export function LaunchFailureScreen({
   return (
     <Trouble title={trouble.launchTitle} text={`${trouble.faults[fault]}\n${trouble.untouched}`}>
       <Button label={common.retry} onPress={relaunch} />
-      {(fault === 'damaged' || fault === 'unknown') && (
+      {isRepairable(fault) && (
         <RepairButton repair={() => repairRecords(database)} relaunch={relaunch} />
       )}
     </Trouble>

@@ -309,7 +309,8 @@ export const en = {
     minute: 'Minute',
     openSettings: 'Open system settings',
     problems: {
-      denied: 'Notifications are not allowed for this app, so the reminder is off.',
+      denied:
+        'Notifications are not allowed for this app, so the reminder is off. Switch it on again, or allow them in the system settings.',
       unsupported: 'Reminders need the phone app. A browser cannot show them.',
       failed: "The reminder couldn't be set. Switch it on to try again.",
     },
@@ -332,7 +333,6 @@ export const en = {
     export: 'Export a backup',
     exportNote: 'Records and settings, as one file',
     exporting: 'Preparing the backup…',
-    exportFailed: "The backup couldn't be made. Check the free space and try again.",
     import: 'Import a backup',
     importNote: (limit: number): string => `Replaces the records here · Up to ${limit} MB`,
     reading: 'Reading the file…',
@@ -347,8 +347,6 @@ export const en = {
     unchanged: 'Nothing has changed.',
     cannotExport: "Can't export",
     cannotImport: "Can't import this file",
-    importFailed:
-      "The backup couldn't be saved on this device. Check the free space and try again.",
     faults: {
       'too-large': 'The file is too large: it is over the size limit for a backup.',
       unreadable: "The file couldn't be read as UTF-8 text.",
@@ -374,6 +372,8 @@ export const en = {
     repairTitle: 'Repair the records?',
     repairBody:
       'Everything that can still be read is copied to a new file, and the old file is kept on the device. If anything is missing afterwards, import a backup in Settings.',
+    repairedTitle: 'The records are repaired',
+    repaired: (count: number): string => `${counted(count, 'answer')} recovered.`,
     repairFailed: "Couldn't repair the records",
     crashTitle: 'Something went wrong',
     crash: 'This screen could not be shown. Your saved records are safe.',

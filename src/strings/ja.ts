@@ -274,7 +274,8 @@ export const ja: Strings = {
     minute: '分',
     openSettings: '端末の設定を開く',
     problems: {
-      denied: 'このアプリの通知が許可されていないため、リマインダーはオフです。',
+      denied:
+        'このアプリの通知が許可されていないため、リマインダーはオフです。もう一度オンにするか、端末の設定で許可してください。',
       unsupported: 'リマインダーはスマートフォンのアプリで使えます。ブラウザでは通知できません。',
       failed: 'リマインダーを設定できませんでした。もう一度オンにしてください。',
     },
@@ -297,8 +298,6 @@ export const ja: Strings = {
     export: 'バックアップを書き出す',
     exportNote: '記録と設定を1つのファイルに保存',
     exporting: 'バックアップを作成しています…',
-    exportFailed:
-      'バックアップを作成できませんでした。空き容量を確認して、もう一度お試しください。',
     import: 'バックアップを読み込む',
     importNote: (limit) => `いまの記録と置き換えます・${limit} MBまで`,
     reading: 'ファイルを確認しています…',
@@ -312,7 +311,6 @@ export const ja: Strings = {
     unchanged: '記録は変更されていません。',
     cannotExport: '書き出せませんでした',
     cannotImport: '読み込めませんでした',
-    importFailed: 'この端末に保存できませんでした。空き容量を確認して、もう一度お試しください。',
     faults: {
       'too-large': 'ファイルが大きすぎます。バックアップのサイズの上限を超えています。',
       unreadable: 'ファイルをUTF-8のテキストとして読み取れませんでした。',
@@ -338,6 +336,8 @@ export const ja: Strings = {
     repairTitle: '記録を修復しますか？',
     repairBody:
       '読み取れる記録をすべて新しいファイルに移します。元のファイルは端末に残ります。足りない記録があれば、設定からバックアップを読み込んでください。',
+    repairedTitle: '記録を修復しました',
+    repaired: (count) => `解答${count}件を復旧しました。`,
     repairFailed: '修復できませんでした',
     crashTitle: '問題が発生しました',
     crash: '画面を表示できませんでした。保存済みの記録は無事です。',

@@ -6,6 +6,7 @@ import {
   outlookOf,
   passes,
   percentOf,
+  withMock,
 } from '../../src/domain/score';
 
 test.each([
@@ -48,4 +49,21 @@ test('a forecast promises a pass only when its whole range passes', () => {
       [50, 69],
     ].map(([low, high]) => outlookOf({ low, high })),
   ).toEqual(['above', 'near', 'near', 'below']);
+});
+
+test.each([
+  ['finished', Array(90).fill(null), 1],
+  ['abandoned', Array(90).fill(0), 1],
+  ['abandoned', [...Array(89).fill(0), null], 0],
+  ['finished', Array(39).fill(0), 0],
+])('only a whole mock is plotted (%s, case %#)', (state, answers, plotted) => {
+  const session = {
+    mode: '90',
+    state,
+    answers,
+    keys: answers,
+    questionIds: [],
+    endedAt: '2027-01-10T00:00:00Z',
+  };
+  expect(withMock([], session)).toHaveLength(plotted);
 });

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { pairStatements } from '../../src/domain/question';
 import {
@@ -6,6 +7,7 @@ import {
   answerAndNext,
   createPhone,
   expectFigure,
+  happen,
   press,
   questionOnScreen,
   selectOnly,
@@ -176,4 +178,28 @@ test('a false sentence is labelled as false, and a free user sees no locked text
   }
   await tapRole('button', 'Detailed explanation');
   expect(screen.getByTestId('buy')).toBeVisible();
+});
+
+test('Start pressed twice by a screen reader starts one session', async () => {
+  await createPhone().launch();
+  const start = screen.getByTestId('start');
+  await happen(() => [fireEvent.press(start), fireEvent.press(start)]);
+  expect(screen.getByTestId('stem')).toBeVisible();
+});
+
+test("Android's back button is Close on a question, Cancel on a dialog, Home on an explanation", async () => {
+  const handlers = [];
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
+    handlers.unshift(handler);
+    return { remove: () => handlers.splice(handlers.indexOf(handler), 1) };
+  });
+  const back = () => happen(() => handlers.some((handler) => handler()));
+  await createPhone().launch();
+  await tap('start');
+  await back();
+  expect(shows('Leave this session?')).toBe(true);
+  await back();
+  await tap('choice-0');
+  await back();
+  expect(screen.getByTestId('resume')).toBeVisible();
 });

@@ -110,3 +110,25 @@ test('scenario 24: a banner that crashes leaves its slot, and studying goes on',
   await tap('start', 'choice-0');
   expect(phone.attempts()).toHaveLength(1);
 });
+
+test('a refund under a card leaves a way out, and a locked paper waits for premium', async () => {
+  const phone = createPhone({ paid: true });
+  const question = bank.questions.find(
+    ({ id, free }) => !free && bank.cards.some((card) => card.questionIds.includes(id)),
+  );
+  const records = await phone.open();
+  records.startSession(
+    { mode: '90', questions: bank.questions.slice(0, 90), examConditions: true },
+    premium,
+  );
+  phone.passDays(1);
+  records.startSession({ mode: '10', questions: [question] }, premium);
+  await records.flush();
+  await phone.launch();
+  await tap('resume', 'choice-0', 'card');
+  await happen(() => phone.store.deliver(transaction({ revoked: true })));
+  await tap('back', 'home', 'resume');
+  expect(screen.getByTestId('buy')).toBeVisible();
+  await tap('back');
+  expect(shows('0 of 90 answered')).toBe(true);
+});

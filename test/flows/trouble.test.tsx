@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createPhone, expectFigure, shows, tap, tapRole } from '../support/app';
+import { createPhone, expectFigure, shows, tap, tapRole, wait } from '../support/app';
 
 const failWith = (message) => () => Promise.reject(new Error(message));
 
@@ -49,6 +49,8 @@ test('damaged records are repaired from the launch screen', async () => {
   await phone.launch();
   await tapRole('button', 'Repair records');
   await tap('confirm');
+  expect(shows('1 answer recovered')).toBe(true);
+  await tap('confirm');
   expectFigure('answered-today', 1);
   expect(screen.getByTestId('resume')).toBeVisible();
 });
@@ -64,4 +66,25 @@ test('a render error shows a recovery screen that leads back to Home', async () 
   expect(shows('Something went wrong')).toBe(true);
   await tapRole('button', 'Back to Home');
   expectFigure('answered-today', 1);
+});
+
+test('a file that stops taking writes is repaired in place, with the unsaved answer', async () => {
+  const phone = await afterOneAnswer();
+  await tap('next');
+  phone.database.query('PRAGMA query_only = ON');
+  await tap('choice-0');
+  await tapRole('button', 'Repair records');
+  await tap('confirm', 'confirm');
+  expectFigure('answered-today', 2);
+});
+
+test('an app that is remounted in mid-save waits for that save', async () => {
+  const phone = await afterOneAnswer();
+  await tap('next');
+  phone.database.before = (sql) =>
+    sql.startsWith('INSERT') && new Promise((slowly) => setTimeout(slowly, 500));
+  await tap('choice-0');
+  await phone.remount();
+  await wait(10_000);
+  expectFigure('answered-today', 2);
 });

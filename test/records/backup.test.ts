@@ -66,6 +66,18 @@ test.each([
   ],
   ['invalid', 'attempts.150.id', edited((json) => json.attempts.push(json.attempts[0]))],
   ['invalid', 'sessions.0', edited((json) => json.sessions[0].order.pop())],
+  [
+    'invalid',
+    'sessions.1',
+    edited((json) => json.sessions.forEach((each) => (each.state = 'active'))),
+  ],
+  [
+    'invalid',
+    'sessions.0',
+    edited(({ sessions: [first] }) =>
+      Object.assign(first, { state: 'active', answers: first.answers.fill(null) }),
+    ),
+  ],
   ['invalid', 'settings.examDate', edited((json) => (json.settings.examDate = '2027-06-31'))],
 ])('a file is refused as %s %s', async (fault, place, content) => {
   await expect(read(content)).rejects.toMatchObject({ fault, place });

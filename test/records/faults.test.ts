@@ -166,6 +166,16 @@ test('a database from a newer version is refused and left byte for byte', async 
   expect(isUntouched()).toBe(true);
 });
 
+test('a file that cannot be written can still be exported, unsaved answers included', async () => {
+  const { device, records } = await deviceWith(120);
+  device.database.query('PRAGMA query_only = ON');
+  expect(await study(records, premium.questions.slice(0, 2))).toBe(false);
+  const exported = await records.exportHistory(() => {});
+  device.database.query('PRAGMA query_only = OFF');
+  expect(exported).toEqual(await records.exportHistory(() => {}));
+  expect(exported.attempts).toHaveLength(122);
+});
+
 describe('a damaged file', () => {
   async function repaired(device, spoil) {
     const { copy, isUntouched } = copyOf(device, spoil);
@@ -188,6 +198,18 @@ describe('a damaged file', () => {
     const { device } = await deviceWith(300);
     device.database.query(`UPDATE stats SET json = '{"attempts":-1}' WHERE rowid = 20`);
     expect((await repaired(device)).copy.attempts()).toHaveLength(300);
+  });
+
+  test('with its end cut off keeps the attempts and premium', async () => {
+    const { device } = await deviceWith(1000);
+    const { copy, records } = await repaired(device, (bytes) => bytes.subarray(0, -PAGE));
+    expect([copy.attempts().length, records.entitlement.get().premium]).toEqual([1000, true]);
+  });
+
+  test('with its streak destroyed gets it back from the attempts', async () => {
+    const { device, records: before } = await deviceWith(1000);
+    const { records } = await repaired(device, overwritePage(rootPage(device, 'state')));
+    expect(records.streak.get()).toEqual(before.streak.get());
   });
 
   test('that is no database at all gives way to a new one', async () => {
@@ -215,6 +237,8 @@ describe('a damaged file', () => {
     );
     const records = await copy.open();
     expect(await records.exportHistory(() => {}).catch(faultOf)).toBe('damaged');
+    expect(await records.reset().catch(faultOf)).toBe('damaged');
+    await records.flush();
     expect(records.saveFault.get()).toBe('damaged');
     await records.repair();
     expectTotalsToAgree(await copy.open(), copy);

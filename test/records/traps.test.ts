@@ -179,3 +179,11 @@ test('a purchase that arrives during a reset is kept, and a failed reset changes
   expect(reopened.entitlement.get().premium).toBe(true);
   expect(device.attempts()).toHaveLength(0);
 });
+
+test('an answer that could not be saved does not come back after a reset', async () => {
+  const { device, records, answer } = await inSession();
+  failStatement(device.database, 2);
+  answer(0);
+  await records.reset();
+  expect([device.attempts().length, (await device.open()).stats.get().size]).toEqual([0, 0]);
+});

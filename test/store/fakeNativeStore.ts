@@ -3,7 +3,6 @@ import type { NativeStore, StorePlatform } from '../../platform/store/nativeStor
 import type { PlayPurchase } from '../../platform/store/playStore';
 
 export type NativeRecord = AppStoreTransaction | PlayPurchase;
-export type FakeNativeStore = ReturnType<typeof createFakeNativeStore>;
 
 /** What the user does at the payment sheet. `leave` never answers. */
 type SheetAction = 'pay' | 'cancel' | 'defer' | 'leave';

@@ -56,8 +56,11 @@ export function createPhone({ paid = false, platform = 'ios' } = {}) {
     adLibrary,
     services,
     /** Kills the app if it is running, and starts it. */
-    async launch() {
+    launch() {
       device.database.kill();
+      return this.remount();
+    },
+    async remount() {
       running?.unmount();
       running = render(
         <App

@@ -27,7 +27,7 @@ function TopicRow({ topic, standing }: { topic: Topic; standing?: TopicStanding 
   const stats = useObserved(useApp().records.stats);
   const start = useStart();
   const { analysis, library } = useStrings();
-  const ids = access.outline.filter((question) => question.topic === topic.id).map(({ id }) => id);
+  const ids = access.idsInTopic(topic.id);
   const size = Math.max(ids.length, 1);
   const locked = ids.length - learned - shaky - unseen;
   const trail = access.allows('topic') ? (

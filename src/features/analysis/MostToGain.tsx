@@ -20,6 +20,7 @@ export function MostToGain(): ReactElement | null {
   const t = useStrings();
   if (questionsUntilForecast(progress) > 0) return null;
   const gains = mostToGain(topicStandings(progress), access.allows('topic') ? 'topic' : 'field');
+  if (gains.length === 0) return null;
   return (
     <Section title={t.analysis.gains}>
       <View>

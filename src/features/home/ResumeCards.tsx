@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAccess, useApp } from '../../context/app';
 import { useStack } from '../../context/routes';
 import { useObserved } from '../../context/useObserved';
-import { shownItems, unanswered, type Session } from '../../domain/session';
+import { shownItems, waitsForPremium, type Session } from '../../domain/session';
 import { useStrings } from '../../strings/strings';
 import { Button } from '../../ui/Button';
 import { useDialogs } from '../../ui/Dialog';
@@ -18,7 +18,10 @@ function ResumeCard({ session }: { session: Session }): ReactElement {
   const dialogs = useDialogs();
   const stack = useStack();
   const t = useStrings();
-  const items = shownItems(session, access);
+  const locked = waitsForPremium(session, access);
+  const answers = locked
+    ? session.answers
+    : shownItems(session, access).map(({ position }) => session.answers[position]);
 
   async function discard(): Promise<void> {
     const agreed = await dialogs.ask({
@@ -36,7 +39,7 @@ function ResumeCard({ session }: { session: Session }): ReactElement {
       <View style={styles.name}>
         <Text variant="label">{t.modes[session.mode]}</Text>
         <Text variant="note" colour="muted">
-          {t.home.progress(items.length - unanswered(session, items).length, items.length)}
+          {t.home.progress(answers.filter((answer) => answer !== null).length, answers.length)}
         </Text>
       </View>
       <View style={layout.row}>
@@ -45,7 +48,10 @@ function ResumeCard({ session }: { session: Session }): ReactElement {
           testID="resume"
           kind="secondary"
           label={t.home.resume}
-          onPress={() => stack.navigate('Quiz', { sessionId: session.id })}
+          icon={locked ? 'lock' : undefined}
+          onPress={() =>
+            locked ? stack.navigate('Premium') : stack.navigate('Quiz', { sessionId: session.id })
+          }
         />
       </View>
     </Panel>

@@ -51,7 +51,7 @@ export function CardScreen({ route }: ScreenProps<'Card'>): ReactElement {
   const t = useStrings();
   const card = access.cards.find(({ id }) => id === route.params.cardId);
   if (!card) return <LockedScreen title={t.library.cards} />;
-  const open = card.questionIds.filter((id) => access.question(id));
+  const open = access.visibleAmong(card.questionIds);
   return (
     <Screen>
       <BackSign title={card.title} japanese />
@@ -76,7 +76,7 @@ export function CardScreen({ route }: ScreenProps<'Card'>): ReactElement {
         <Button
           icon="next"
           label={t.library.practise(open.length)}
-          onPress={() => start.list('list', open)}
+          onPress={() => start.list('list', card.questionIds)}
         />
       </Footer>
     </Screen>

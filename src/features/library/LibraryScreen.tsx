@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { browse, SHELVES, type Scope, type Shelf } from '../../bank/browse';
+import { browse, modeFor, SHELVES, type Scope, type Shelf } from '../../bank/browse';
 import { prepareSearch } from '../../bank/search';
 import { useAccess, useApp } from '../../context/app';
 import { useObserved } from '../../context/useObserved';
@@ -27,8 +27,7 @@ export function LibraryScreen(): ReactElement {
   useEffect(() => afterPaint(() => prepareSearch(access)), [access]);
 
   const listing = browse(access, stats, query, shelf, scope);
-  // Practising flagged questions is Weak mode, whichever screen starts it.
-  const mode = shelf === 'flagged' ? 'weak' : 'list';
+  const mode = modeFor(shelf);
   return (
     <Screen>
       <BackSign title={t.library.title}>

@@ -1,4 +1,6 @@
-import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { useAccess, useApp } from '../../context/app';
 import { useStack, type ScreenProps } from '../../context/routes';
@@ -7,6 +9,12 @@ import { shownItems, unanswered, type Session } from '../../domain/session';
 import { ExamRun } from './exam/ExamRun';
 import { PracticeRun } from './practice/PracticeRun';
 import { useStopwatch } from './useStopwatch';
+
+/** Leaves a route that has nothing to show, but not from under a screen that covers it. */
+function WhenShown({ run }: { run(): void }): null {
+  useFocusEffect(useLatestCallback(run));
+  return null;
+}
 
 function OpenSession({ session }: { session: Session }): ReactElement | null {
   const { records } = useApp();
@@ -35,12 +43,7 @@ function OpenSession({ session }: { session: Session }): ReactElement | null {
     if (saved && stack.isFocused()) step();
   }
 
-  const isOver = item === undefined;
-  const onOver = useEffectEvent(finish);
-  useEffect(() => {
-    if (isOver) onOver();
-  }, [isOver]);
-  if (!item) return null;
+  if (!item) return <WhenShown run={finish} />;
 
   const Run = session.exam ? ExamRun : PracticeRun;
   return (
@@ -56,7 +59,11 @@ function OpenSession({ session }: { session: Session }): ReactElement | null {
 }
 
 /** A question and its explanation are two states of this one route: a push would delay the verdict. */
-export function QuizScreen({ route }: ScreenProps<'Quiz'>): ReactElement | null {
+export function QuizScreen({ route, navigation }: ScreenProps<'Quiz'>): ReactElement {
   const session = useObserved(useApp().records.openSessions).get(route.params.sessionId);
-  return session ? <OpenSession key={session.id} session={session} /> : null;
+  return session ? (
+    <OpenSession key={session.id} session={session} />
+  ) : (
+    <WhenShown run={navigation.goBack} />
+  );
 }

@@ -10,6 +10,7 @@ import {
   writeBackup,
   type Backup,
 } from '../../records/backup';
+import { faultOf } from '../../records/faults';
 import { useStrings } from '../../strings/strings';
 import { useDialogs } from '../../ui/Dialog';
 
@@ -65,20 +66,22 @@ export function useBackup(): BackupFlows {
   }
 
   function causeOf(error: unknown): string {
-    if (!(error instanceof BackupError)) return t.backup.importFailed;
+    if (!(error instanceof BackupError)) return t.trouble.faults[faultOf(error)];
     const detail = error.fault === 'too-large' ? `${BACKUP_LIMIT_MB} MB` : error.place;
     return t.backup.faults[error.fault] + (detail && ` (${detail})`);
   }
 
-  async function report(title: string, cause: string): Promise<false> {
-    await dialogs.ask({ title, body: `${cause}\n${t.backup.unchanged}`, confirm: t.common.ok });
+  async function report(title: string, error: unknown): Promise<false> {
+    await dialogs.ask({
+      title,
+      body: `${causeOf(error)}\n${t.backup.unchanged}`,
+      confirm: t.common.ok,
+    });
     return false;
   }
 
   return {
-    exportBackup: () =>
-      exportFile().catch(() => void report(t.backup.cannotExport, t.backup.exportFailed)),
-    importBackup: () =>
-      importFile().catch((error) => report(t.backup.cannotImport, causeOf(error))),
+    exportBackup: () => exportFile().catch((error) => void report(t.backup.cannotExport, error)),
+    importBackup: () => importFile().catch((error) => report(t.backup.cannotImport, error)),
   };
 }
