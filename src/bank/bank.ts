@@ -14,6 +14,7 @@ const ContentSchema = v.object({
   cards: v.array(CardSchema),
   topics: v.array(TopicSchema),
   laws: v.array(LawSchema),
+  synonyms: v.array(v.array(TextSchema)),
 });
 
 export interface Bank {
@@ -21,6 +22,8 @@ export interface Bank {
   cards: readonly Card[];
   topics: readonly Topic[];
   laws: readonly Law[];
+  /** Readings and other names that search treats as one word. */
+  synonyms: readonly string[][];
   question(id: string): Question | undefined;
   topicName(id: string): string;
 }

@@ -11,6 +11,7 @@ import questions3 from '../../content/questions/field-3.json';
 import questions4 from '../../content/questions/field-4.json';
 import questions5 from '../../content/questions/field-5.json';
 import questions6 from '../../content/questions/field-6.json';
+import synonyms from '../../content/synonyms.json';
 import topics from '../../content/topics.json';
 
 /** What the app ships, not yet validated. */
@@ -19,4 +20,5 @@ export const content: unknown = {
   cards: [cards1, cards2, cards3, cards4, cards5, cards6].flat(),
   topics,
   laws,
+  synonyms,
 };

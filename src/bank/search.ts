@@ -65,6 +65,7 @@ function buildSearch(bank: Bank): (words: string[]) => Found {
     ),
   }));
   const synonyms = [
+    ...bank.synonyms,
     ...bank.laws.map(({ name, aliases }) => [name, ...aliases]),
     ...bank.cards.flatMap(({ readings }) => readings.map(({ word, reading }) => [word, reading])),
   ].map((names) => names.map((name) => searchable(name)));

@@ -1,24 +1,20 @@
-import { FIELD_IDS, type FieldId } from './question';
+import type { TopicStanding } from './coach/topics';
+import { FIELD_IDS } from './question';
 import { sum } from './sum';
 
 const SUGGESTIONS = 3;
-/** Less would read as 0.0 points. */
-const SMALLEST_GAIN = 0.05;
 
-export interface Gain {
-  fieldId: FieldId;
-  topic?: string;
-  /** Exam points still to be had there. */
-  gain: number;
-}
+/** A topic, or without `topic` a whole field. */
+type Gain = Pick<TopicStanding, 'fieldId' | 'gain' | 'shaky' | 'unseen'> & { topic?: string };
 
 export function mostToGain(topics: readonly Gain[], unit: 'topic' | 'field'): Gain[] {
-  const fields = FIELD_IDS.map((fieldId) => ({
-    fieldId,
-    gain: sum(topics.filter((topic) => topic.fieldId === fieldId).map(({ gain }) => gain)),
-  }));
+  const fields = FIELD_IDS.map((fieldId) => {
+    const total = (count: 'gain' | 'shaky' | 'unseen'): number =>
+      sum(topics.filter((topic) => topic.fieldId === fieldId).map((topic) => topic[count]));
+    return { fieldId, gain: total('gain'), shaky: total('shaky'), unseen: total('unseen') };
+  });
   return (unit === 'topic' ? topics : fields)
-    .filter(({ gain }) => gain >= SMALLEST_GAIN)
+    .filter(({ gain }) => gain > 0)
     .sort((a, b) => b.gain - a.gain)
     .slice(0, SUGGESTIONS);
 }

@@ -8,7 +8,7 @@ import type { Stats } from './stat';
 import { sum } from './sum';
 
 export const PASS_MARK = 70;
-const ATTEMPTS_TO_JUDGE = 10;
+export const ATTEMPTS_TO_JUDGE = 10;
 const MOCKS_PLOTTED = 10;
 /** An update may take a few questions from a mock. One that a refund cut short is no mock. */
 const SHORTEST_MOCK = 80;

@@ -75,7 +75,7 @@ export const en = {
     modeNotes: { 10: 'Quick', 20: 'Longer', 90: 'Mock', 600: 'All', weak: 'Flagged' },
     wrongFirst: 'Wrong-first',
     examConditions: 'Exam conditions',
-    examConditionsNote: 'No verdicts until you hand in',
+    examConditionsNote: 'No results until you hand in',
     start: (count: number): string => `Start · ${questions(count)}`,
     pickField: 'Pick a field to start',
     resume: 'Resume',
@@ -123,7 +123,7 @@ export const en = {
     progress: (at: number, total: number): string => `Question ${at} of ${total}`,
     elapsed: 'Elapsed time',
     fillBlank: 'Choose what best fills the blank.',
-    hint: 'Tap a choice to answer',
+    hint: 'Tap one of the four choices',
     flag: 'Flag',
     flagSpoken: 'Flag as weak',
     unsure: 'I was unsure',
@@ -189,6 +189,7 @@ export const en = {
     short: (count: number): string =>
       `${counted(count, 'more correct answer')} would reach the 70% pass line.`,
     mockNote: "The 90-question mock is this app's own format.",
+    missedOnly: 'Only those I missed',
     more: (count: number): string => `Show ${count} more`,
   },
   analysis: {
@@ -204,9 +205,11 @@ export const en = {
     tooLittle: (count: number): string =>
       `Too little to go on yet. Answer ${counted(count, 'more new question')} to see an estimate.`,
     caveat:
-      'An estimate from practice questions, for questions you have not seen. It does not promise a result in the real exam.',
+      'An estimate from practice questions, not a promise. Only your first answer to each question counts, so repeating them hardly raises it.',
+    allSeen:
+      'You have answered every question open to you, so the estimate will now change little.',
     gains: 'Most to gain',
-    gain: (points: string): string => `Up to +${points} points`,
+    gain: (shaky: number, unseen: number): string => `${shaky} shaky · ${unseen} unseen`,
     accuracy: 'Accuracy by field',
     recommended: 'Review recommended',
     daily: 'Last 30 days',
@@ -217,7 +220,8 @@ export const en = {
     learned: 'Learned',
     shaky: 'Shaky',
     unseen: 'Unseen',
-    topicsNote: 'The percentage is recent accuracy: your latest answer to each question.',
+    topicsNote:
+      'The percentage is recent accuracy: your latest answer to each question. Shaky means missed, marked unsure or probably fading.',
     practiseField: 'Review this field',
   },
   library: {
@@ -240,6 +244,7 @@ export const en = {
     locked: (what: string): string => `${what} locked`,
     emptyTitle: 'Nothing found',
     empty: 'Try fewer words, or another filter or field.',
+    emptyWhileLocked: 'Only the free questions and cards were searched. Premium searches them all.',
     practise: (count: number): string => `Practise · ${questions(count)}`,
     difference: 'Deciding difference',
     readings: 'Readings',

@@ -74,7 +74,7 @@ export const ja: Strings = {
   plan: {
     title: '学習プラン',
     edit: '受験日と1日の問題数',
-    setDate: '受験日',
+    setDate: '受験日を設定',
     toExam: '受験まで',
     daysLeft: (count) => `${count}日`,
     examToday: '受験当日',
@@ -99,7 +99,7 @@ export const ja: Strings = {
     progress: (at, total) => `${at}問目、全${total}問`,
     elapsed: '経過時間',
     fillBlank: '空欄に入る最も適切なものを選んでください。',
-    hint: '選択肢をタップして解答',
+    hint: '4つの選択肢から1つ選択',
     flag: '苦手',
     flagSpoken: '苦手フラグ',
     unsure: '迷った',
@@ -161,7 +161,8 @@ export const ja: Strings = {
     reviewWrong: (count) => `間違いを復習（${count}問）`,
     passed: '合格ラインの70%に届きました。',
     short: (count) => `合格ラインの70%まで、あと${count}問です。`,
-    mockNote: '90問の模試は、このアプリ独自の形式です。',
+    mockNote: '90問という問題数は、このアプリ独自のものです。',
+    missedOnly: '正解できなかった問題だけ',
     more: (count) => `さらに${count}問を表示`,
   },
   analysis: {
@@ -172,13 +173,14 @@ export const ja: Strings = {
     outOf: '点',
     range: (low, high) => `予想の幅 ${low}〜${high}点`,
     passMark: '合格 70点',
-    outlook: { above: '合格圏', near: 'ボーダーライン', below: '合格圏の手前' },
+    outlook: { above: '合格圏', near: 'ボーダーライン', below: '合格圏外' },
     tooLittle: (count) =>
       `予想にはまだ記録が足りません。新しい問題をあと${count}問解くと表示されます。`,
     caveat:
-      '練習問題の結果から、初めて見る問題での得点を推定した値です。本試験の結果を保証するものではありません。',
+      '練習問題からの推定で、本試験の結果を保証するものではありません。各問題の初回の解答だけを使うため、解き直してもほとんど上がりません。',
+    allSeen: '解ける問題をすべて解いたため、予想はこれ以上ほとんど動きません。',
     gains: '伸びしろの大きいところ',
-    gain: (points) => `最大 +${points}点`,
+    gain: (shaky, unseen) => `あやふや ${shaky}問・未解答 ${unseen}問`,
     accuracy: '分野別の正答率',
     recommended: '復習おすすめ',
     daily: '直近30日の解答数',
@@ -188,7 +190,8 @@ export const ja: Strings = {
     learned: '定着',
     shaky: 'あやふや',
     unseen: '未解答',
-    topicsNote: '％は直近の正答率で、各問題の最後の解答から計算します。',
+    topicsNote:
+      '％は直近の正答率です。「あやふや」は、間違えた問題、迷った問題、忘れかけている問題です。',
     practiseField: 'この分野を復習する',
   },
   library: {
@@ -205,6 +208,7 @@ export const ja: Strings = {
     locked: (what) => `ロック中 ${what}`,
     emptyTitle: '見つかりませんでした',
     empty: '検索語を減らすか、絞り込みや分野を変えてみてください。',
+    emptyWhileLocked: '無料版で検索できるのは、無料の問題とカードだけです。',
     practise: (count) => `この${count}問を解く`,
     difference: '見分けるポイント',
     readings: '読み方',

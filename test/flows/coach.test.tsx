@@ -39,6 +39,8 @@ test("today's plan counts down to the exam, and still works after it", async () 
   await tap('plan-start');
   expect(screen.getByTestId('progress')).toHaveTextContent('1 / 15');
   expect(questionOnScreen().free).toBe(true);
+  await tap('choice-0', 'home', 'plan-start');
+  expect(screen.getByTestId('progress')).toHaveTextContent('2 / 15');
 });
 
 test('"I was unsure" is offered on a right answer only, and leaves accuracy alone', async () => {
@@ -129,6 +131,8 @@ describe('exam conditions', () => {
     expect(screen.getByTestId('summary')).toHaveTextContent('1 / 90 1%');
     expect(shows('62 more correct answers would reach the 70% pass line')).toBe(true);
     expect(screen.getAllByTestId('summary-question')).toHaveLength(90);
+    await tapRole('switch', 'Only those I missed');
+    expect(screen.getAllByTestId('summary-question')).toHaveLength(89);
     expect(phone.attempts()).toMatchObject([{ correct: 1 }, { correct: 0 }]);
     await tap('home', 'tab-analysis');
     expect(screen.getByRole('img', { name: 'Mock exams. 10 Jan: 1%' })).toBeVisible();

@@ -28,7 +28,7 @@ function TopicRow({ topic, standing }: { topic: Topic; standing?: TopicStanding 
   const start = useStart();
   const { analysis, library } = useStrings();
   const ids = access.idsInTopic(topic.id);
-  const size = Math.max(ids.length, 1);
+  const size = Math.max(learned + shaky + unseen, 1);
   const locked = ids.length - learned - shaky - unseen;
   const trail = access.allows('topic') ? (
     <Icon name="play" colour="accent" size={18} filled />

@@ -48,7 +48,8 @@ function Estimate({ forecast }: { forecast: Forecast }): ReactElement {
 }
 
 export function ForecastCard(): ReactElement {
-  const progress = useProgress(useAccess().outline);
+  const { outline, questions } = useAccess();
+  const progress = useProgress(outline);
   const forecast = forecastScore(progress);
   const { analysis } = useStrings();
   return (
@@ -62,6 +63,9 @@ export function ForecastCard(): ReactElement {
         <Text variant="note" colour="muted">
           {analysis.caveat}
         </Text>
+        {questions.every(({ id }) => progress.memoryOf(id)) && (
+          <Text variant="note">{analysis.allSeen}</Text>
+        )}
       </Panel>
     </Section>
   );

@@ -50,7 +50,7 @@ export function MockChart(): ReactElement | null {
         values={values}
         goal={PASS_MARK}
         description={[t.analysis.mocks, ...spoken].join('. ')}
-        ends={[dates[0]!, dates.at(-1)!]}
+        ends={[dates[0]!, dates.length > 1 ? dates.at(-1)! : '']}
       />
     </Section>
   );

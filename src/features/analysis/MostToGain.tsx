@@ -15,7 +15,7 @@ import { useProgress } from './useProgress';
 
 export function MostToGain(): ReactElement | null {
   const access = useAccess();
-  const progress = useProgress(access.outline);
+  const progress = useProgress(access.questions);
   const start = useStart();
   const t = useStrings();
   if (questionsUntilForecast(progress) > 0) return null;
@@ -24,7 +24,7 @@ export function MostToGain(): ReactElement | null {
   return (
     <Section title={t.analysis.gains}>
       <View>
-        {gains.map(({ fieldId, topic, gain }) => (
+        {gains.map(({ fieldId, topic, shaky, unseen }) => (
           <LabelRow
             key={topic ?? fieldId}
             testID="gain"
@@ -32,7 +32,7 @@ export function MostToGain(): ReactElement | null {
             trail={<Icon name="play" colour="accent" size={18} filled />}
             japanese={topic !== undefined}
             label={topic ? access.topicName(topic) : t.fields[fieldId]}
-            note={t.analysis.gain(gain.toFixed(1))}
+            note={t.analysis.gain(shaky, unseen)}
             onPress={() => (topic ? start.topic(topic) : start.fieldReview(fieldId))}
           />
         ))}

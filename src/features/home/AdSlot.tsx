@@ -10,6 +10,9 @@ import { useStrings } from '../../strings/strings';
 import { Button, IconButton } from '../../ui/Button';
 import { MARGIN, TARGET, themed } from '../../ui/theme';
 
+/** What a 360 pt phone leaves beside the banner. */
+const NOTICE_WIDTH = 40;
+
 /** The banner's space, kept whether or not an ad loads, so that nothing on Home jumps. */
 export function AdSlot(): ReactElement {
   const { services, storefront } = useApp();
@@ -18,7 +21,7 @@ export function AdSlot(): ReactElement {
   const stack = useStack();
   const styles = useStyles();
   const t = useStrings();
-  const fitsBeside = useWindowDimensions().width >= BANNER_SIZE.width + TARGET;
+  const fitsBeside = useWindowDimensions().width >= BANNER_SIZE.width + NOTICE_WIDTH;
   const notice = {
     label: t.home.aboutAds,
     onPress: () => stack.navigate('Legal', { documentId: 'transmission' }),
@@ -29,7 +32,7 @@ export function AdSlot(): ReactElement {
         <ErrorBoundary fallback={null}>{checked && <services.ads.Banner />}</ErrorBoundary>
       </View>
       {fitsBeside ? (
-        <IconButton icon="info" colour="muted" {...notice} />
+        <IconButton icon="info" colour="muted" style={styles.notice} {...notice} />
       ) : (
         <Button kind="quiet" icon="info" {...notice} />
       )}
@@ -38,6 +41,7 @@ export function AdSlot(): ReactElement {
 }
 
 const useStyles = themed((palette) => ({
+  notice: { minWidth: NOTICE_WIDTH, maxWidth: TARGET, flexGrow: 1 },
   strip: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -6,6 +6,7 @@ import { useStack } from '../../context/routes';
 import { useObserved } from '../../context/useObserved';
 import { useStart } from '../../context/useStart';
 import { dailyGoal, daysToExam } from '../../domain/dailyGoal';
+import { displacedBy, shownItems, unanswered } from '../../domain/session';
 import { answeredOn } from '../../domain/studyDays';
 import { useStrings } from '../../strings/strings';
 import { Icon } from '../../ui/Icon';
@@ -39,7 +40,10 @@ export function PlanCard(): ReactElement {
   const today = useObserved(app.today);
   const { dailyAmount, examDate } = useObserved(app.records.settings);
   const answered = answeredOn(useObserved(app.records.studyDays), today);
-  const { met, count } = dailyGoal(dailyAmount, answered, useAccess().questions.length);
+  const access = useAccess();
+  const { met, count } = dailyGoal(dailyAmount, answered, access.questions.length);
+  const open = displacedBy('plan', useObserved(app.records.openSessions).values());
+  const isUnderWay = open?.mode === 'plan' && unanswered(open, shownItems(open, access)).length > 0;
   const stack = useStack();
   const start = useStart();
   const styles = useStyles();
@@ -49,7 +53,9 @@ export function PlanCard(): ReactElement {
       <Touchable
         testID="plan-start"
         style={[layout.row, styles.main]}
-        onPress={() => start.plan(count)}
+        onPress={() =>
+          isUnderWay ? stack.navigate('Quiz', { sessionId: open.id }) : start.plan(count)
+        }
       >
         <View style={styles.disc}>
           <Icon

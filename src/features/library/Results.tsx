@@ -60,7 +60,11 @@ export function Results({ listing, query, children }: Props): ReactElement {
         </>
       }
       ListEmptyComponent={
-        <Empty icon="search" title={t.library.emptyTitle} text={t.library.empty} />
+        <Empty
+          icon="search"
+          title={t.library.emptyTitle}
+          text={locked.length > 0 ? t.library.emptyWhileLocked : t.library.empty}
+        />
       }
       initialNumToRender={7}
       windowSize={3}

@@ -23,7 +23,7 @@ export function QuestionView({ item: { question, order }, draft, onChoose }: Pro
   const styles = useStyles();
   const t = useStrings();
   return (
-    <Body contentContainerStyle={styles.page}>
+    <Body persistentScrollbar contentContainerStyle={styles.page}>
       <View style={styles.question}>
         <FieldLine fieldId={question.fieldId} />
         <Focus style={layout.stack}>

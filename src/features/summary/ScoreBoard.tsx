@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { answersShortOfPass, PASS_MARK, passes, percentOf, type Score } from '../../domain/score';
+import {
+  answersShortOfPass,
+  ATTEMPTS_TO_JUDGE,
+  PASS_MARK,
+  passes,
+  percentOf,
+  type Score,
+} from '../../domain/score';
 import type { Session } from '../../domain/session';
 import { percentText } from '../../parts/FieldBar';
 import { stopwatchText } from '../../strings/dates';
@@ -23,7 +30,7 @@ export function ScoreBoard({ session, score }: { session: Session; score: Score 
       </View>
       <View testID="summary" accessible style={layout.spread}>
         <Text variant="display">{`${score.correct} / ${score.total} `}</Text>
-        <Text variant="display" colour="accent">
+        <Text variant="display" colour={passed ? 'accent' : 'muted'}>
           {percentText(score)}
         </Text>
       </View>
@@ -31,7 +38,7 @@ export function ScoreBoard({ session, score }: { session: Session; score: Score 
         parts={[{ share: (percentOf(score) ?? 0) / 100, colour: 'accent' }]}
         mark={PASS_MARK / 100}
       />
-      {score.total > 0 && (
+      {score.total >= ATTEMPTS_TO_JUDGE && (
         <Text variant="label">
           {passed ? t.summary.passed : t.summary.short(answersShortOfPass(score))}
         </Text>

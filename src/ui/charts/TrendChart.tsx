@@ -5,6 +5,8 @@ import { usePalette } from '../theme';
 import { areaPath, linePath, type Point } from './paths';
 import { Plot, type ChartProps } from './Plot';
 
+const STOP_MARGIN = 16;
+
 /** Percentages in order, as stops on a line, against a dashed goal. */
 export function TrendChart({ values, goal, ...rest }: ChartProps & { goal: number }): ReactElement {
   const palette = usePalette();
@@ -12,7 +14,7 @@ export function TrendChart({ values, goal, ...rest }: ChartProps & { goal: numbe
     <Plot ticks={[0, goal, 100]} {...rest}>
       {(width, y) => {
         const stops = values.map((value, at): Point => [
-          ((at + 0.5) * width) / values.length,
+          STOP_MARGIN + (at * (width - 2 * STOP_MARGIN)) / Math.max(values.length - 1, 1),
           y(value),
         ]);
         return (

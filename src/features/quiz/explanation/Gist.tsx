@@ -12,10 +12,11 @@ import {
 import { verdictOn, VERDICTS } from '../../../parts/verdict';
 import { useStrings } from '../../../strings/strings';
 import { Highlight } from '../../../ui/Highlight';
+import type { IconName } from '../../../ui/Icon';
 import { Panel } from '../../../ui/Panel';
 import { Tag } from '../../../ui/Tag';
 import { Text } from '../../../ui/Text';
-import { layout } from '../../../ui/theme';
+import { layout, type Colour } from '../../../ui/theme';
 import { TruthTag } from './TruthTag';
 
 interface AnswerProps {
@@ -24,14 +25,23 @@ interface AnswerProps {
   label: string;
 }
 
+/** A green ○ on the false statement, or a red × on a true one, would teach the opposite of the fact. */
+function lookOf(
+  { form, correctIndex }: Question,
+  choice: ChoiceIndex,
+): { icon?: IconName; colour: Colour; tint: Colour } {
+  if (form !== 'wrong-statement') return VERDICTS[verdictOn(choice, correctIndex)];
+  return choice === correctIndex
+    ? { icon: 'warning', colour: 'wrong', tint: 'sunken' }
+    : { colour: 'muted', tint: 'sunken' };
+}
+
 function Answer({ question, choice, label }: AnswerProps): ReactElement {
   const { explanation } = useStrings();
-  const { icon, colour, tint } = VERDICTS[verdictOn(choice, question.correctIndex)];
+  const { icon, colour, tint } = lookOf(question, choice);
   const isTrue = choiceTruth(question, choice);
-  // Green on the false statement, or red on a true one, would teach the opposite of the fact.
-  const isReversed = question.form === 'wrong-statement';
   return (
-    <Panel tint={isReversed ? 'sunken' : tint} style={styles.tight}>
+    <Panel tint={tint} style={styles.tight}>
       <Tag
         icon={icon}
         colour={colour}
