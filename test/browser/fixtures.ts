@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 
+import { seededRandom } from '../../bench/simulation/seededRandom';
 import { serve } from '../../scripts/serve';
 import { Candidate } from './candidate';
 
@@ -18,6 +19,7 @@ export const test = base.extend({
     page.on('pageerror', (error) => faults.push(error.message));
     page.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
     page.on('request', (request) => request.url().includes(url) || faults.push(request.url()));
+    await page.addInitScript(`Math.random = (${seededRandom})(1)`);
     await page.goto(url);
     await provide(new Candidate(page));
     expect(faults).toEqual([]);
