@@ -1,7 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 
 import { pickToday } from '../domain/coach/plan';
-import type { FieldId, Question } from '../domain/question';
+import type { FieldId } from '../domain/question';
 import { lastAnswerIn, selectQuestions, wrongFirst, type Selection } from '../domain/selection';
 import { displacedBy, type Mode, type SessionRequest } from '../domain/session';
 import { memoryIn } from '../domain/stat';
