@@ -1,4 +1,5 @@
 const preset = require('jest-expo/jest-preset');
+const { availableParallelism } = require('node:os');
 
 // Local days matter to the rules, and in Japan they differ from UTC days for nine hours.
 process.env.TZ = 'Asia/Tokyo';
@@ -11,6 +12,8 @@ module.exports = {
   roots: ['<rootDir>/test'],
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 120_000,
+  // Jest's default would use only one of two cores.
+  maxWorkers: Math.min(4, availableParallelism()),
   setupFiles: ['<rootDir>/test/support/setup.ts'],
   transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [ignored.replace('(?!(', `(?!(${esmPackages}|`), ...alsoIgnored],
