@@ -24,3 +24,16 @@ export function variable<T>(initial: T): Variable<T> {
     },
   };
 }
+
+/** A value worked out from another, and again only when that one has changed. */
+export function derived<S, T>(source: Observable<S>, derive: (value: S) => T): Observable<T> {
+  let last: { from: S; value: T } | undefined;
+  return {
+    subscribe: source.subscribe,
+    get() {
+      const from = source.get();
+      if (!last || last.from !== from) last = { from, value: derive(from) };
+      return last.value;
+    },
+  };
+}

@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 
 import type { Attempt } from './attempt';
-import { InstantSchema } from './calendar';
 import { MemorySchema, remember, type Memory } from './coach/memory';
 import { CountSchema } from './count';
 
@@ -9,7 +8,7 @@ export const QuestionStatSchema = v.object({
   attempts: CountSchema,
   correctCount: CountSchema,
   lastCorrect: v.boolean(),
-  lastAnsweredAt: v.nullable(InstantSchema),
+  lastAnsweredAt: v.nullable(v.pipe(v.string(), v.isoTimestamp())),
   flagged: v.boolean(),
   lastSessionId: v.nullable(v.string()),
   lastUnsure: v.boolean(),

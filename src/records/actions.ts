@@ -22,6 +22,7 @@ import { canBeUnsure, UNSEEN, withAttempt, withUnsure, type QuestionStat } from 
 import { advanceStreak } from '../domain/streak';
 import { monthAfter, monthOf } from '../domain/studyDays';
 import type { Services } from '../services/services';
+import { statRowId, type StatRow } from './statRows';
 import type { Storage } from './storage';
 import {
   ATTEMPTS,
@@ -66,6 +67,16 @@ export function createActions(
     store.setRow(table.name, id, table.toRow(record));
   }
 
+  function putStat(questionId: string, stat: QuestionStat): void {
+    const id = statRowId(questionId);
+    const row = store.hasRow(STATS.name, id)
+      ? (STATS.fromRow(store.getRow(STATS.name, id), id) as StatRow)
+      : {};
+    if (stat.flagged || stat.attempts > 0) row[questionId] = stat;
+    else delete row[questionId];
+    put(STATS, id, row);
+  }
+
   function set<T>(single: Single<T>, record: T): void {
     put(single, single.id, v.parse(single.schema, record));
   }
@@ -91,7 +102,7 @@ export function createActions(
       const month = monthOf(attempt.localDate);
       days.set(month, monthAfter(days, attempt.localDate, 1));
       put(STUDY_DAYS, month, days.get(month)!);
-      put(STATS, attempt.questionId, withAttempt(statOf(attempt.questionId), attempt));
+      putStat(attempt.questionId, withAttempt(statOf(attempt.questionId), attempt));
       put(ATTEMPTS, attempt.id, attempt);
     }
   }
@@ -139,16 +150,12 @@ export function createActions(
       return session;
     },
     setFlag(questionId, flagged) {
-      const stat = { ...statOf(questionId), flagged };
-      void commit(() => {
-        if (flagged || stat.attempts > 0) put(STATS, questionId, stat);
-        else store.delRow(STATS.name, questionId);
-      });
+      void commit(() => putStat(questionId, { ...statOf(questionId), flagged }));
     },
     setUnsure(sessionId, questionId, unsure) {
       if (!canBeUnsure(statOf(questionId), sessionId)) return;
       void commit(() => {
-        put(STATS, questionId, withUnsure(statOf(questionId), unsure));
+        putStat(questionId, withUnsure(statOf(questionId), unsure));
         store.setCell(ATTEMPTS.name, attemptId(sessionId, questionId), 'unsure', Number(unsure));
       });
     },

@@ -12,6 +12,7 @@ import { NO_STREAK, StreakSchema } from '../domain/streak';
 import { monthAfter, monthOf, type StudyDays, type StudyMonth } from '../domain/studyDays';
 import type { Sql } from './connection';
 import { insertRows, PAGE_SIZE, pagesOf, readRows } from './rows';
+import { toStatRows } from './statRows';
 import {
   ATTEMPTS,
   ENDED_SESSIONS,
@@ -122,7 +123,7 @@ export async function writeHistory(
 
   const tables: Tables = {
     [OPEN_SESSIONS.name]: Object.fromEntries(rowsOf(OPEN_SESSIONS, open)),
-    [STATS.name]: tableOf(STATS, stats),
+    [STATS.name]: tableOf(STATS, toStatRows(stats)),
     [STUDY_DAYS.name]: tableOf(STUDY_DAYS, days),
     [SETTINGS.name]: {
       [SETTINGS.id]: SETTINGS.toRow(history.settings),

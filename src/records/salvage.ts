@@ -10,6 +10,7 @@ import { faultOf } from './faults';
 import { beyondAttempts, type History } from './history';
 import { readVersion } from './migrations';
 import { PAGE_SIZE, readRows } from './rows';
+import { fromStatRows } from './statRows';
 import * as tables from './tables';
 
 /** Several times the rows that fit on one page of the file: past this, the rest is unreadable. */
@@ -88,7 +89,7 @@ export async function salvage(
     history: {
       settings: (await intactOne(tables.SETTINGS)) ?? tables.SETTINGS.initial,
       streak,
-      ...beyondAttempts(await intact(tables.STATS), await intact(tables.STUDY_DAYS)),
+      ...beyondAttempts(fromStatRows(await intact(tables.STATS)), await intact(tables.STUDY_DAYS)),
       sessions,
       attempts,
     },

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 
 import { AttemptSchema, type Attempt } from '../domain/attempt';
 import { EntitlementSchema, NO_ENTITLEMENT } from '../domain/entitlement';
+import { QuestionIdSchema } from '../domain/question';
 import { MockResultSchema } from '../domain/score';
 import { SessionSchema, type Session } from '../domain/session';
 import { DEFAULT_SETTINGS, SettingsSchema } from '../domain/settings';
@@ -71,7 +72,7 @@ export const ATTEMPTS: Table<Attempt> = {
 };
 export const ENDED_SESSIONS = sessionTable('endedSessions');
 export const OPEN_SESSIONS = sessionTable('openSessions');
-export const STATS = jsonTable('stats', QuestionStatSchema);
+export const STATS = jsonTable('stats', v.record(QuestionIdSchema, QuestionStatSchema));
 export const STUDY_DAYS = jsonTable('studyDays', StudyMonthSchema);
 export const SETTINGS = single('settings', SettingsSchema, DEFAULT_SETTINGS);
 export const STREAK = single('streak', StreakSchema, NO_STREAK);

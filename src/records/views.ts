@@ -2,13 +2,14 @@ import type { Store } from 'tinybase/store';
 import * as v from 'valibot';
 
 import type { Entitlement } from '../domain/entitlement';
-import { variable, type Observable } from '../domain/observable';
+import { derived, variable, type Observable } from '../domain/observable';
 import type { MockResult } from '../domain/score';
 import type { Session } from '../domain/session';
 import type { Settings } from '../domain/settings';
 import type { Stats } from '../domain/stat';
 import type { Streak } from '../domain/streak';
 import type { StudyDays } from '../domain/studyDays';
+import { fromStatRows } from './statRows';
 import {
   ENTITLEMENT,
   MOCKS,
@@ -72,7 +73,7 @@ function singleView<T>(
 export function createViews(store: Store): Views {
   return {
     openSessions: tableView(store, OPEN_SESSIONS),
-    stats: tableView(store, STATS),
+    stats: derived(tableView(store, STATS), fromStatRows),
     studyDays: tableView(store, STUDY_DAYS),
     streak: singleView(store, STREAK),
     mocks: singleView(store, MOCKS),
