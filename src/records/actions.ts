@@ -20,7 +20,7 @@ import {
 import type { Settings } from '../domain/settings';
 import { canBeUnsure, UNSEEN, withAttempt, withUnsure, type QuestionStat } from '../domain/stat';
 import { advanceStreak } from '../domain/streak';
-import { monthAfter, monthOf } from '../domain/studyDays';
+import { monthAfter, monthOf, studiedOn } from '../domain/studyDays';
 import type { Services } from '../services/services';
 import { statRowId, type StatRow } from './statRows';
 import type { Storage } from './storage';
@@ -89,8 +89,9 @@ export function createActions(
 
   function countDayAsStudied(today: LocalDate): void {
     const days = views.studyDays.get();
-    set(STREAK, advanceStreak(views.streak.get(), today, days));
-    put(STUDY_DAYS, monthOf(today), monthAfter(days, today, 0));
+    const streak = advanceStreak(views.streak.get(), today, days);
+    if (streak !== views.streak.get()) set(STREAK, streak);
+    if (!studiedOn(days, today)) put(STUDY_DAYS, monthOf(today), monthAfter(days, today, 0));
   }
 
   function logAttempts(session: Session, positions: Iterable<number>, time: Date): void {
