@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useRef, useState, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 
+import { onForeground } from '../../src/shell/foreground';
 import type { AdSdk } from './adSdk';
 
 const REQUEST_OPTIONS = { requestNonPersonalizedAdsOnly: true };
@@ -19,14 +19,13 @@ export function AdMobBanner({ sdk, unitId }: AdMobBannerProps): ReactNode {
   useEffect(() => {
     const release = sdk.claim();
     void sdk.start();
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state !== 'active') return;
+    const stop = onForeground(() => {
       void sdk.start();
       if (loadFailed.current) setRequest((previous) => previous + 1);
       loadFailed.current = false;
     });
     return () => {
-      subscription.remove();
+      stop();
       release();
     };
   }, [sdk]);

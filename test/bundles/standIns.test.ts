@@ -1,13 +1,7 @@
-import { readdirSync, readFileSync } from 'node:fs';
-
-function sourcesOf(platform) {
-  const folder = `dist/native/_expo/static/js/${platform}`;
-  const maps = readdirSync(folder).filter((name) => name.endsWith('.map'));
-  return maps.flatMap((name) => JSON.parse(readFileSync(`${folder}/${name}`, 'utf8')).sources);
-}
+import { bundledSources } from '../../scripts/phoneBundles';
 
 describe.each(['ios', 'android'])('the %s bundle', (platform) => {
-  const sources = sourcesOf(platform);
+  const sources = bundledSources(platform);
 
   test('holds nothing from dev/ or test/, and nothing meant for a browser', () => {
     const unwanted =

@@ -1,5 +1,5 @@
 import { sum } from '../sum';
-import { clamped } from './clamped';
+import { clamped } from '../clamped';
 import { type Group, groupedBy } from './grouping';
 import type { CoachQuestion, Progress } from './progress';
 import { aboutParent, fitLevel, fitLine, pooled } from './regression';

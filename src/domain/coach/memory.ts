@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { clamped } from './clamped';
+import { clamped } from '../clamped';
 import {
   daysApart,
   FIRST_STABILITY,

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useApp } from '../../context/app';
 import type { ScreenProps } from '../../context/routes';
 import { useObserved } from '../../context/useObserved';
+import { clamped } from '../../domain/clamped';
 import { DAILY_AMOUNT } from '../../domain/settings';
 import { BackSign } from '../../parts/BackSign';
 import { useStrings } from '../../strings/strings';
@@ -22,7 +23,7 @@ export function PlanScreen({ navigation }: ScreenProps<'Plan'>): ReactElement {
   const { dailyAmount, examDate } = useObserved(records.settings);
   const t = useStrings();
   const addToAmount = (count: number): void =>
-    records.changeSettings({ dailyAmount: Math.max(min, Math.min(max, dailyAmount + count)) });
+    records.changeSettings({ dailyAmount: clamped(dailyAmount + count, min, max) });
   return (
     <Screen>
       <BackSign title={t.plan.title} />
