@@ -18,7 +18,9 @@ export const QuestionStatSchema = v.object({
 });
 export type QuestionStat = v.InferOutput<typeof QuestionStatSchema>;
 
-export type Stats = ReadonlyMap<string, QuestionStat>;
+export interface Stats extends Iterable<[questionId: string, stat: QuestionStat]> {
+  get(questionId: string): QuestionStat | undefined;
+}
 
 export const UNSEEN: QuestionStat = {
   attempts: 0,
@@ -62,5 +64,5 @@ export function memoryIn(stats: Stats): (questionId: string) => Memory | null {
 }
 
 export function flaggedIn(stats: Stats): string[] {
-  return [...stats.keys()].filter((id) => stats.get(id)?.flagged).sort();
+  return [...stats].flatMap(([id, { flagged }]) => (flagged ? id : [])).sort();
 }

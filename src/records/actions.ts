@@ -69,6 +69,7 @@ export function createActions(
 
   function putStat(questionId: string, stat: QuestionStat): void {
     const id = statRowId(questionId);
+    // From the store, since a view would miss this transaction's other changes to the row.
     const row = store.hasRow(STATS.name, id)
       ? (STATS.fromRow(store.getRow(STATS.name, id), id) as StatRow)
       : {};

@@ -5,6 +5,7 @@ import { accessTo } from '../bank/access';
 import type { Bank } from '../bank/bank';
 import { AccessContext, AppContext, useApp, type AppParts } from '../context/app';
 import { useObserved } from '../context/useObserved';
+import { derived } from '../domain/observable';
 import { studiedOn } from '../domain/studyDays';
 import { useStrings } from '../strings/strings';
 import { onForeground } from './foreground';
@@ -17,7 +18,10 @@ import { CrashScreen } from './TroubleScreens';
 function Upkeep(): null {
   const { records, reminder, storefront, today } = useApp();
   const { reminderOn, reminderTime } = useObserved(records.settings);
-  const studiedToday = studiedOn(useObserved(records.studyDays), useObserved(today));
+  const date = useObserved(today);
+  const studiedToday = useObserved(
+    useMemo(() => derived(records.studyDays, (days) => studiedOn(days, date)), [records, date]),
+  );
   const { text } = useStrings().reminder;
 
   useEffect(() => storefront.start(), [storefront]);

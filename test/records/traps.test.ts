@@ -185,5 +185,5 @@ test('an answer that could not be saved does not come back after a reset', async
   failStatement(device.database, 2);
   answer(0);
   await records.reset();
-  expect([device.attempts().length, (await device.open()).stats.get().size]).toEqual([0, 0]);
+  expect([device.attempts().length, [...(await device.open()).stats.get()].length]).toEqual([0, 0]);
 });

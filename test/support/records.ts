@@ -38,16 +38,11 @@ export function study(records, questions, choose = (question) => question.correc
 
 /** Everything that a screen could read. */
 export function snapshot(records) {
-  const views = [
-    'openSessions',
-    'stats',
-    'studyDays',
-    'streak',
-    'mocks',
-    'settings',
-    'entitlement',
-  ];
-  return Object.fromEntries(views.map((name) => [name, records[name].get()]));
+  const views = ['openSessions', 'studyDays', 'streak', 'mocks', 'settings', 'entitlement'];
+  return {
+    ...Object.fromEntries(views.map((name) => [name, records[name].get()])),
+    stats: new Map(records.stats.get()),
+  };
 }
 
 /** Makes the nth statement from now fail, and only that one. */
