@@ -1,8 +1,8 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { use, useEffect, useRef, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { afterPaint } from './afterPaint';
-import { useShownID } from './Prepared';
+import { SeenContext } from './pageContext';
 
 function moveFocus(view: View | null): void {
   if (!view) return;
@@ -11,13 +11,13 @@ function moveFocus(view: View | null): void {
 }
 
 /** Takes the keyboard's and the screen reader's focus when it appears, so it is read out first. */
-export function Focus({ style, testID, ...rest }: ViewProps): ReactElement {
+export function Focus({ style, ...rest }: ViewProps): ReactElement {
   const view = useRef<View>(null);
-  useEffect(() => afterPaint(() => moveFocus(view.current)), []);
+  const seen = use(SeenContext);
+  useEffect(() => (seen ? afterPaint(() => moveFocus(view.current)) : undefined), [seen]);
   return (
     <View
       ref={view}
-      testID={useShownID(testID)}
       accessible
       {...(Platform.OS === 'web' && { tabIndex: -1 })}
       style={[styles.unringed, style]}

@@ -8,7 +8,6 @@ import {
 } from 'react-native';
 
 import { joinPhrases } from './phrases';
-import { useShownID } from './Prepared';
 import { themed, type Colour } from './theme';
 
 /** `scale` is the app's own text size. The system's font scale applies on top of it. */
@@ -84,7 +83,6 @@ export function Text({
   colour = 'ink',
   japanese,
   level,
-  testID,
   style,
   children,
   ...rest
@@ -96,7 +94,6 @@ export function Text({
   const joined = phrased && Platform.OS !== 'web' && typeof children === 'string';
   return (
     <NativeText
-      testID={useShownID(testID)}
       accessibilityLanguage={lang}
       {...(lang !== language && { lang })}
       aria-label={joined ? children : undefined}

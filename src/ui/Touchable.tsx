@@ -1,4 +1,4 @@
-import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import {
   Platform,
   Pressable,
@@ -9,8 +9,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { pressOnRelease, pressOnSpace } from './browserPress';
 import { isDoubleTap, type Tap } from './doubleTap';
-import { useShownID } from './Prepared';
+import { ExpectContext, SeenContext } from './pageContext';
 import { TARGET } from './theme';
 
 /** Shared by all controls, since a double tap's second half lands on whatever the first revealed. */
@@ -28,6 +29,8 @@ function accepts(event: GestureResponderEvent | undefined, repeatable: boolean):
 
 export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
   onPress(): void;
+  /** The key of the prepared page that it shows. */
+  leadsTo?: string;
   /** The control stays where it is, so a second tap on it is meant. True of all but buttons. */
   repeatable?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -37,30 +40,32 @@ export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'
 /** Everything that can be tapped: thumb-sized, visibly pressed, and deaf to a double tap. */
 export function Touchable({
   onPress,
+  leadsTo,
   role = 'button',
   repeatable = role !== 'button',
   style,
-  testID,
   ...rest
 }: TouchableProps): ReactElement {
-  // In a browser, Space presses buttons only, though it should also work a checkbox or a switch.
-  const onKeyDown = (event: KeyboardEvent): void => {
-    if (event.key !== ' ' || rest.disabled) return;
-    event.preventDefault();
-    onPress();
+  const press = (event: GestureResponderEvent): void => {
+    if (accepts(event, repeatable)) onPress();
   };
+  const expect = use(ExpectContext);
+  // Android lets a keyboard reach a view that is transparent, as a prepared page is.
+  const outOfReach = Platform.OS === 'android' && !use(SeenContext);
+  const inBrowser = Platform.OS === 'web' && !rest.disabled;
   return (
     <Pressable
       role={role}
-      testID={useShownID(testID)}
-      onPress={(event) => accepts(event, repeatable) && onPress()}
+      {...(outOfReach && { accessible: false, focusable: false })}
+      onPress={press}
       style={({ pressed }) => [
         styles.target,
         style,
         pressed && styles.pressed,
         rest.disabled && styles.disabled,
       ]}
-      {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown })}
+      {...(inBrowser && pressOnRelease(press, (held) => expect(held ? leadsTo : undefined)))}
+      {...(inBrowser && role !== 'button' && pressOnSpace(onPress))}
       {...rest}
     />
   );

@@ -12,9 +12,9 @@ export function afterPaint(task: () => void): () => void {
   };
 }
 
-/** False for a component's first frame, so that what lies below the fold does not hold it up. */
-export function useAfterPaint(): boolean {
-  const [painted, setPainted] = useState(false);
-  useEffect(() => afterPaint(() => setPainted(true)), []);
+/** The value as it was in the last painted frame, for work that must not hold up the next one. */
+export function usePainted<T>(value: T): T | undefined {
+  const [painted, setPainted] = useState<T>();
+  useEffect(() => afterPaint(() => setPainted(value)), [value]);
   return painted;
 }

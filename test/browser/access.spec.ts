@@ -15,7 +15,7 @@ const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 function clippedTexts() {
   const holdsText = (element) => [...element.childNodes].some((node) => node instanceof Text);
   const texts = [...document.querySelectorAll('body *')].filter(
-    (each) => holdsText(each) && each.checkVisibility(),
+    (each) => holdsText(each) && each.checkVisibility({ visibilityProperty: true }),
   );
   return texts.flatMap((text) => {
     const own = text.getBoundingClientRect();

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { MOCK_MINUTES } from '../../domain/session';
@@ -13,13 +13,12 @@ const REFERENCE_MS = MOCK_MINUTES * 60_000;
 export function MockClock({ stopwatch }: { stopwatch: Stopwatch }): ReactElement {
   const t = useStrings();
   const [elapsed, setElapsed] = useState(stopwatch.total);
-  useLayoutEffect(() => {
+  useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
     const tick = (): void => {
       setElapsed(stopwatch.total());
       timer = setTimeout(tick, Math.max(250, 1000 - (stopwatch.total() % 1000)));
     };
-    // A page that was prepared ahead holds the time at which it was built.
     tick();
     return () => clearTimeout(timer);
   }, [stopwatch]);

@@ -10,6 +10,7 @@ import { Text } from '../../ui/Text';
 import { layout, RADIUS, themed } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { FieldLine } from './FieldLine';
+import { pageKey } from './run';
 import { Stem } from './Stem';
 
 interface Props {
@@ -19,7 +20,8 @@ interface Props {
   onChoose(choice: ChoiceIndex): void;
 }
 
-export function QuestionView({ item: { question, order }, draft, onChoose }: Props): ReactElement {
+export function QuestionView({ item, draft, onChoose }: Props): ReactElement {
+  const { question, order } = item;
   const styles = useStyles();
   const t = useStrings();
   return (
@@ -41,6 +43,7 @@ export function QuestionView({ item: { question, order }, draft, onChoose }: Pro
             key={choice}
             testID={`choice-${shownAt}`}
             {...(draft !== undefined && { role: 'radio', 'aria-checked': choice === draft })}
+            leadsTo={pageKey(item, choice)}
             onPress={() => onChoose(choice)}
             style={[styles.choice, choice === draft && styles.drafted]}
           >

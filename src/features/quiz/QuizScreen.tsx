@@ -24,9 +24,10 @@ function OpenSession({ session }: { session: Session }): ReactElement | null {
   // A session's questions never change, so an answer does not list them anew.
   const [asOpened] = useState(session);
   const items = useMemo(() => shownItems(asOpened, access), [asOpened, access]);
+  const left = unanswered(session, items);
 
   // A paper with no blanks is still the user's to hand in, so it opens on its last question.
-  const resumeAt = unanswered(session, items)[0] ?? (session.exam ? items.at(-1) : undefined);
+  const resumeAt = left[0] ?? (session.exam ? items.at(-1) : undefined);
   const [position, setPosition] = useState(resumeAt?.position);
   const item = items.find((each) => each.position === position) ?? resumeAt;
   // A refund can lock the question on screen.
@@ -50,6 +51,7 @@ function OpenSession({ session }: { session: Session }): ReactElement | null {
     <Run
       session={session}
       items={items}
+      left={left}
       item={item}
       stopwatch={stopwatch}
       show={(next) => onceSaved(() => setPosition(next.position))}

@@ -1,40 +1,44 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { useApp } from '../../../context/app';
-import { useStat } from '../../../context/useStat';
-import { unanswered, type SessionItem } from '../../../domain/session';
+import { useObserved } from '../../../context/useObserved';
+import type { SessionItem } from '../../../domain/session';
 import { useStrings } from '../../../strings/strings';
-import { Button, IconButton, SignButton, ToggleButton } from '../../../ui/Button';
+import { Button } from '../../../ui/Button';
 import { useDialogs } from '../../../ui/Dialog';
+import { Pages } from '../../../ui/Pages';
 import { Footer, Screen } from '../../../ui/Screen';
 import { layout } from '../../../ui/theme';
-import { FlagToggle } from '../QuestionToggles';
-import { QuestionView } from '../QuestionView';
+import { ConfirmLeave } from '../ConfirmLeave';
 import { QuizBand } from '../QuizBand';
-import type { RunProps } from '../run';
-import { useConfirmLeave } from '../useConfirmLeave';
+import { pageKey, type RunProps } from '../run';
 import { ExamGrid } from './ExamGrid';
+import { ExamPage } from './ExamPage';
 
 /** A mock under exam conditions: answers are drafts, and there is no verdict until hand-in. */
-export function ExamRun({ session, items, item, stopwatch, show, finish }: RunProps): ReactElement {
-  const { question, position } = item;
-  const { records } = useApp();
-  const { flagged } = useStat(question.id);
+export function ExamRun({
+  session,
+  items,
+  left,
+  item,
+  stopwatch,
+  show,
+  finish,
+}: RunProps): ReactElement {
+  const stats = useObserved(useApp().records.stats);
   const dialogs = useDialogs();
   const t = useStrings();
   const [onGrid, setOnGrid] = useState(false);
-  const previous = items[items.indexOf(item) - 1];
-  const next = items[items.indexOf(item) + 1];
-  useConfirmLeave(true);
 
-  function open(target: SessionItem): void {
-    show(target);
-    setOnGrid(false);
-  }
+  const open = useLatestCallback((target?: SessionItem) => {
+    if (target) show(target);
+    setOnGrid(!target);
+  });
 
   async function handIn(): Promise<void> {
-    const blanks = unanswered(session, items).length;
+    const blanks = left.length;
     const agreed = await dialogs.ask({
       title: t.exam.handInTitle,
       body: blanks > 0 ? `${t.exam.blanks(blanks)}\n${t.exam.handInBody}` : t.exam.handInBody,
@@ -45,72 +49,43 @@ export function ExamRun({ session, items, item, stopwatch, show, finish }: RunPr
     if (agreed) finish();
   }
 
-  if (onGrid) {
-    return (
-      <Screen>
-        <QuizBand items={items} item={item} clock={stopwatch} exit="close" />
-        <ExamGrid session={session} items={items} onOpen={open} />
-        <Footer>
-          <View style={layout.row}>
-            <Button
-              kind="secondary"
-              label={t.exam.backToPaper}
-              onPress={() => open(item)}
-              style={layout.fill}
-            />
-            <Button testID="hand-in" label={t.exam.handIn} onPress={handIn} style={layout.fill} />
-          </View>
-        </Footer>
-      </Screen>
-    );
-  }
-  return (
-    <Screen>
-      <QuizBand
-        items={items}
-        item={item}
-        clock={stopwatch}
-        exit="close"
-        action={
-          <SignButton
-            testID="grid"
-            icon="grid"
-            label={t.exam.gridShort}
-            onPress={() => setOnGrid(true)}
-          />
-        }
-      />
-      <QuestionView
-        key={position}
-        item={item}
-        draft={session.answers[position] ?? null}
-        onChoose={(choice) => records.answer(session.id, position, choice, stopwatch.lap())}
-      />
+  const grid = (
+    <Screen key="grid">
+      <QuizBand items={items} item={item} clock={stopwatch} exit="close" />
+      <ExamGrid session={session} items={items} onOpen={open} />
       <Footer>
         <View style={layout.row}>
-          <FlagToggle questionId={question.id} value={flagged} />
-          <ToggleButton
-            icon="bookmark"
-            label={t.exam.mark}
-            aria-label={t.exam.markSpoken}
-            value={session.exam?.marked.includes(question.id) ?? false}
-            onChange={(marked) => records.markForLater(session.id, question.id, marked)}
-          />
-          <IconButton
-            icon="back"
-            label={t.exam.previous}
-            repeatable
-            disabled={!previous}
-            onPress={() => previous && show(previous)}
-          />
           <Button
-            testID="next"
-            label={t.quiz.next}
-            onPress={() => (next ? show(next) : setOnGrid(true))}
+            kind="secondary"
+            label={t.exam.backToPaper}
+            onPress={() => open(item)}
             style={layout.fill}
           />
+          <Button testID="hand-in" label={t.exam.handIn} onPress={handIn} style={layout.fill} />
         </View>
       </Footer>
     </Screen>
+  );
+
+  const page = (of: SessionItem): ReactElement => (
+    <ExamPage
+      key={pageKey(of)}
+      sessionId={session.id}
+      items={items}
+      item={of}
+      stopwatch={stopwatch}
+      draft={session.answers[of.position] ?? null}
+      flagged={stats.get(of.question.id)?.flagged ?? false}
+      marked={session.exam?.marked.includes(of.question.id) ?? false}
+      onOpen={open}
+    />
+  );
+
+  const neighbours = [1, -1].flatMap((step) => items[items.indexOf(item) + step] ?? []);
+  return (
+    <>
+      <Pages pages={onGrid ? [grid] : [page(item), ...neighbours.map(page)]} />
+      <ConfirmLeave active />
+    </>
   );
 }

@@ -1,14 +1,14 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ChoiceIndex } from '../../../domain/question';
 import type { SessionItem } from '../../../domain/session';
 import { verdictOn, VERDICTS } from '../../../parts/verdict';
 import { useStrings } from '../../../strings/strings';
-import { useAfterPaint } from '../../../ui/afterPaint';
 import { Focus } from '../../../ui/Focus';
 import { Icon } from '../../../ui/Icon';
 import { Pop } from '../../../ui/Pop';
+import { SeenContext } from '../../../ui/pageContext';
 import { Body } from '../../../ui/Screen';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
@@ -23,7 +23,7 @@ interface Props {
 
 function BelowTheFold({ item: { question, order }, chosen }: Props): ReactElement | null {
   const t = useStrings();
-  if (!useAfterPaint()) return null;
+  if (!use(SeenContext)) return null;
   return (
     <>
       <Section title={t.explanation.question}>

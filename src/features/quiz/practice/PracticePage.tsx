@@ -12,6 +12,7 @@ import { AnswerView } from '../explanation/AnswerView';
 import { FlagToggle, UnsureToggle } from '../QuestionToggles';
 import { QuestionView } from '../QuestionView';
 import { QuizBand } from '../QuizBand';
+import { pageKey } from '../run';
 import type { Stopwatch } from '../useStopwatch';
 
 interface Props {
@@ -21,7 +22,7 @@ interface Props {
   /** Null shows the question, and a choice its explanation. */
   chosen: ChoiceIndex | null;
   clock?: Stopwatch;
-  isLast: boolean;
+  next?: SessionItem;
   flagged: boolean;
   unsure: boolean;
   onChoose(choice: ChoiceIndex): void;
@@ -30,8 +31,7 @@ interface Props {
 
 /** No prop may change when an answer is given, or the page would be built again on the tap. */
 export const PracticePage = memo(function PracticePage(props: Props): ReactElement {
-  const { sessionId, items, item, chosen, clock, isLast, flagged, unsure, onChoose, onNext } =
-    props;
+  const { sessionId, items, item, chosen, clock, next, flagged, unsure, onChoose, onNext } = props;
   const { id, correctIndex } = item.question;
   const { quiz } = useStrings();
   return (
@@ -56,7 +56,8 @@ export const PracticePage = memo(function PracticePage(props: Props): ReactEleme
             <Button
               testID="next"
               icon="next"
-              label={isLast ? quiz.finish : quiz.next}
+              label={next ? quiz.next : quiz.finish}
+              leadsTo={next && pageKey(next)}
               onPress={onNext}
               style={layout.fill}
             />
