@@ -28,7 +28,7 @@ module.exports = defineConfig([
           name: 'date-fns',
           message: 'Import each function by its path: Metro bundles all it sees.',
         },
-        { name: 'lucide-react-native', message: 'Add the icon to ui/Icon.' },
+        { name: '@lucide/icons', allowTypeImports: true, message: 'Add the icon to ui/Icon.' },
       ],
     },
   },

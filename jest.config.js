@@ -5,7 +5,7 @@ const { availableParallelism } = require('node:os');
 process.env.TZ = 'Asia/Tokyo';
 
 const [ignored, ...alsoIgnored] = preset.transformIgnorePatterns;
-const esmPackages = 'tinybase|d3-|lucide-react-native|fast-check|pure-rand';
+const esmPackages = 'tinybase|d3-|@lucide|fast-check|pure-rand';
 
 module.exports = {
   preset: 'jest-expo',

@@ -1,43 +1,45 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
-import Bell from 'lucide-react-native/icons/bell';
-import Bird from 'lucide-react-native/icons/bird';
-import Bookmark from 'lucide-react-native/icons/bookmark';
-import Building2 from 'lucide-react-native/icons/building-2';
-import Calendar from 'lucide-react-native/icons/calendar';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
-import Check from 'lucide-react-native/icons/check';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import Columns2 from 'lucide-react-native/icons/columns-2';
-import Download from 'lucide-react-native/icons/download';
-import Earth from 'lucide-react-native/icons/earth';
-import Flag from 'lucide-react-native/icons/flag';
-import House from 'lucide-react-native/icons/house';
-import Info from 'lucide-react-native/icons/info';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import Lock from 'lucide-react-native/icons/lock';
-import Mail from 'lucide-react-native/icons/mail';
-import Minus from 'lucide-react-native/icons/minus';
-import Play from 'lucide-react-native/icons/play';
-import Plus from 'lucide-react-native/icons/plus';
-import Recycle from 'lucide-react-native/icons/recycle';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Scale from 'lucide-react-native/icons/scale';
-import Search from 'lucide-react-native/icons/search';
-import Settings from 'lucide-react-native/icons/settings';
-import Timer from 'lucide-react-native/icons/timer';
-import Trash from 'lucide-react-native/icons/trash';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import Upload from 'lucide-react-native/icons/upload';
-import X from 'lucide-react-native/icons/x';
-import Zap from 'lucide-react-native/icons/zap';
+import ArrowRight from '@lucide/icons/icons/arrow-right';
+import BadgeCheck from '@lucide/icons/icons/badge-check';
+import Bell from '@lucide/icons/icons/bell';
+import Bird from '@lucide/icons/icons/bird';
+import Bookmark from '@lucide/icons/icons/bookmark';
+import BuildingComplex from '@lucide/icons/icons/building-complex';
+import Calendar from '@lucide/icons/icons/calendar';
+import ChartColumn from '@lucide/icons/icons/chart-column';
+import Check from '@lucide/icons/icons/check';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
+import ChevronLeft from '@lucide/icons/icons/chevron-left';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
+import Circle from '@lucide/icons/icons/circle';
+import CircleQuestionMark from '@lucide/icons/icons/circle-question-mark';
+import Columns2 from '@lucide/icons/icons/columns-2';
+import Download from '@lucide/icons/icons/download';
+import Earth from '@lucide/icons/icons/earth';
+import Flag from '@lucide/icons/icons/flag';
+import House from '@lucide/icons/icons/house';
+import Info from '@lucide/icons/icons/info';
+import LayoutGrid from '@lucide/icons/icons/layout-grid';
+import Lock from '@lucide/icons/icons/lock';
+import Mail from '@lucide/icons/icons/mail';
+import Minus from '@lucide/icons/icons/minus';
+import Play from '@lucide/icons/icons/play';
+import Plus from '@lucide/icons/icons/plus';
+import Recycle from '@lucide/icons/icons/recycle';
+import RotateCcw from '@lucide/icons/icons/rotate-ccw';
+import Scale from '@lucide/icons/icons/scale';
+import Search from '@lucide/icons/icons/search';
+import Settings from '@lucide/icons/icons/settings';
+import Timer from '@lucide/icons/icons/timer';
+import Trash from '@lucide/icons/icons/trash';
+import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
+import Upload from '@lucide/icons/icons/upload';
+import X from '@lucide/icons/icons/x';
+import Zap from '@lucide/icons/icons/zap';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
+import { iconPath } from './iconPath';
 import { usePalette, type Colour } from './theme';
 
 const ICONS = {
@@ -46,7 +48,7 @@ const ICONS = {
   bell: Bell,
   bird: Bird,
   bookmark: Bookmark,
-  building: Building2,
+  building: BuildingComplex,
   calendar: Calendar,
   card: Columns2,
   check: Check,
@@ -99,10 +101,18 @@ export const Icon = memo(function Icon({
   filled,
 }: Props): ReactElement {
   const color = usePalette()[colour];
-  const Drawing = ICONS[name];
   return (
-    <View aria-hidden>
-      <Drawing color={color} size={size} strokeWidth={weight} fill={filled ? color : 'none'} />
-    </View>
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24" style={styles.icon}>
+      <Path
+        d={iconPath(ICONS[name])}
+        stroke={color}
+        strokeWidth={weight}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+        fill={filled ? color : 'none'}
+      />
+    </Svg>
   );
 });
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });
