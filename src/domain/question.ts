@@ -16,7 +16,11 @@ export const FORMS = [
   'true-false-pair',
 ] as const;
 
-export const TextSchema = v.pipe(v.string(), v.nonEmpty());
+/** One step, not a pipe of two, because launch checks some 11,000 texts. */
+export const TextSchema = v.custom<string>(
+  (text) => typeof text === 'string' && text !== '',
+  'Expected a text that is not empty',
+);
 export const QuestionIdSchema = v.pipe(v.string(), v.regex(/^f[1-6]-\d{3,}$/));
 export const MonthSchema = v.pipe(v.string(), v.regex(/^\d{4}-(0[1-9]|1[0-2])$/));
 export const RevisionSchema = v.pipe(v.number(), v.integer(), v.minValue(1));

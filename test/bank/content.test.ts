@@ -45,6 +45,8 @@ describe('the checks name the question at fault', () => {
     { fieldId: 7 },
     { fieldId: 6 },
     { sources: [] },
+    { stem: '' },
+    { choices: ['a', 'b', 'c', 4] },
   ])('loading refuses %j', (fault) => {
     expect(() => loadBank(withOnly({ ...sound, ...fault }))).toThrow(sound.id);
   });
