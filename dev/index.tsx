@@ -1,9 +1,7 @@
-import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 
-import type { Services } from '../src/services/services';
-import { App } from '../src/shell/App';
+import { createApp } from '../src/shell/App';
 import { testAds } from './testAds';
 import { createTestStore } from './testStore';
 import { TestStoreBar } from './TestStoreBar';
@@ -15,15 +13,15 @@ const host: typeof import('./phoneHost') =
 /* eslint-enable @typescript-eslint/no-require-imports */
 
 const store = createTestStore(host.notepad);
-const services: Services = { ...host.services, purchases: store, ads: testAds };
+const App = createApp({ ...host.services, purchases: store, ads: testAds });
 
 function DevApp(): ReactElement {
   return (
     <View style={{ flex: 1 }}>
       <TestStoreBar store={store} />
-      <App services={services} />
+      <App />
     </View>
   );
 }
 
-registerRootComponent(DevApp);
+host.show(DevApp);

@@ -2,9 +2,11 @@ import { commonServices, type PlatformServices } from '../common';
 import { openMailApp } from '../mailto';
 import { database } from './database';
 import { files } from './files';
+import { headStart } from './headStart';
 
 export const services: PlatformServices = {
   ...commonServices,
+  loadContent: () => headStart.then(commonServices.loadContent),
   database,
   files,
   mail: { compose: openMailApp },

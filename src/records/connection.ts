@@ -32,6 +32,11 @@ export function connect(database: Database): Sql {
     });
 }
 
+/** For reads that need not wait for one another, nor stop at another's error. */
+export function unqueued(database: Database): Sql {
+  return (text, params = []) => database.getAllAsync(text, params);
+}
+
 export async function inTransaction<T>(sql: Sql, work: () => Promise<T>): Promise<T> {
   await sql('BEGIN');
   try {

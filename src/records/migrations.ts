@@ -25,7 +25,8 @@ export async function readVersion(sql: Sql, newest = MIGRATIONS.length): Promise
 
 export async function migrate(sql: Sql, migrations = MIGRATIONS): Promise<void> {
   const found = await readVersion(sql, migrations.length);
-  await sql('PRAGMA journal_mode = WAL');
+  // The file remembers its journal mode, but each connection must ask for `synchronous`.
+  if (found === 0) await sql('PRAGMA journal_mode = WAL');
   await sql('PRAGMA synchronous = FULL');
   for (let version = found; version < migrations.length; version += 1) {
     await inTransaction(sql, async () => {

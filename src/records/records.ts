@@ -8,6 +8,8 @@ import { createViews, type Views } from './views';
 
 export interface Records
   extends Views, Actions, Pick<Storage, 'saveFault' | 'flush' | 'isSaved' | 'close'> {
+  /** Throws if the questions' totals are damaged. They are large, so Home is drawn before this. */
+  validateStats(): void;
   exportHistory(onProgress: OnProgress): Promise<History>;
   /** Applies all of it, or rejects and changes nothing. */
   importHistory(history: History, onProgress?: OnProgress): Promise<void>;
@@ -17,7 +19,7 @@ export interface Records
   repair(): Promise<number>;
 }
 
-/** Rejects, leaving the file as it is, unless the records can be read whole. */
+/** Rejects, leaving the file as it is, unless the records can be read whole. See also `validateStats`. */
 export async function openRecords(
   services: Pick<Services, 'database' | 'now' | 'random'>,
 ): Promise<Records> {
@@ -29,6 +31,7 @@ export async function openRecords(
     return {
       ...views,
       ...createActions(storage, views, services),
+      validateStats: views.stats.get,
       saveFault,
       flush,
       isSaved,

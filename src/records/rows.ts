@@ -4,6 +4,7 @@ import type { Sql } from './connection';
 
 /** Rows to a statement: few enough that the screen is drawn between two of them. */
 export const PAGE_SIZE = 2000;
+const NO_LIMIT = -1;
 
 export interface StoredRow {
   /** Rises in the order in which the rows were written. */
@@ -15,8 +16,8 @@ export interface StoredRow {
 export async function readRows(
   sql: Sql,
   table: string,
-  after: number,
-  limit: number,
+  after = 0,
+  limit = NO_LIMIT,
 ): Promise<StoredRow[]> {
   const rows = await sql<Row & { sequence: number; _id: string }>(
     `SELECT rowid AS sequence, * FROM ${table} WHERE rowid > ? ORDER BY rowid LIMIT ?`,

@@ -5,7 +5,7 @@ import { withLostAttempts } from '../domain/attempt';
 import type { Entitlement } from '../domain/entitlement';
 import { advanceStreak, NO_STREAK } from '../domain/streak';
 import type { Database } from '../services/database';
-import type { Sql } from './connection';
+import { unqueued, type Sql } from './connection';
 import { faultOf } from './faults';
 import { beyondAttempts, type History } from './history';
 import { readVersion } from './migrations';
@@ -49,7 +49,7 @@ export async function salvage(
   database: Database,
   inMemory?: Tables,
 ): Promise<{ history: History; entitlement: Entitlement }> {
-  const sql: Sql = (text, params = []) => database.getAllAsync(text, params);
+  const sql = unqueued(database);
   // Without this SQLite reads nothing at all from a file whose end is cut off. It writes nothing.
   await sql('PRAGMA writable_schema = ON').catch(passOverDamage);
   await readVersion(sql).catch(passOverDamage);

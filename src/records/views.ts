@@ -35,13 +35,14 @@ export interface Views {
 
 function tableView<T>(store: Store, table: Table<T>): Observable<ReadonlyMap<string, T>> {
   const read = (id: string): unknown => table.fromRow(store.getRow(table.name, id), id);
-  let records = new Map(
-    store.getRowIds(table.name).map((id) => [id, v.parse(table.schema, read(id))]),
-  );
+  let records: Map<string, T> | undefined;
   const changed = new Set<string>();
   store.addRowListener(table.name, null, (_store, _table, id) => changed.add(id));
   return {
     get() {
+      records ??= new Map(
+        store.getRowIds(table.name).map((id) => [id, v.parse(table.schema, read(id))]),
+      );
       if (changed.size === 0) return records;
       records = new Map(records);
       for (const id of changed) {
@@ -69,9 +70,12 @@ function singleView<T>(
   return view;
 }
 
-/** Validates what was loaded, and throws if any of it is not a record that the app writes. */
+/**
+ * Validates what was loaded, and throws if any of it is not a record that the app writes. `stats`
+ * alone waits to do so until it is first read.
+ */
 export function createViews(store: Store): Views {
-  return {
+  const views: Views = {
     openSessions: tableView(store, OPEN_SESSIONS),
     stats: derived(tableView(store, STATS), fromStatRows),
     studyDays: tableView(store, STUDY_DAYS),
@@ -80,4 +84,7 @@ export function createViews(store: Store): Views {
     settings: singleView(store, SETTINGS),
     entitlement: singleView(store, ENTITLEMENT),
   };
+  views.openSessions.get();
+  views.studyDays.get();
+  return views;
 }

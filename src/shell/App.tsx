@@ -1,31 +1,21 @@
-import { useLayoutEffect, useReducer, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { createQueue } from '../domain/queue';
+import { useObserved } from '../context/useObserved';
 import type { Services } from '../services/services';
 import { Frame } from './Frame';
-import { launch, shutDown, type Launch } from './launch';
+import { startLauncher, type Launcher } from './launcher';
 import { RunningApp } from './RunningApp';
-import { SplashScreen } from './SplashScreen';
 import { CrashScreen, LaunchFailureScreen } from './TroubleScreens';
 
-/** A launch must not read the records until the one before it has finished saving. */
-const inTurn = createQueue();
-
-function Stage({ services, relaunch }: { services: Services; relaunch(): void }): ReactElement {
-  const [state, setState] = useState<Launch>({ status: 'opening' });
-  useLayoutEffect(() => {
-    const launched = inTurn(() => launch(services));
-    void launched.then(setState);
-    // Android remounts the app, in the same process, when the system's font size changes.
-    return () => void inTurn(() => launched.then(shutDown));
-  }, [services]);
-
+function Stage({ services, launcher }: { services: Services; launcher: Launcher }): ReactElement {
+  const state = useObserved(launcher.state);
+  const { relaunch } = launcher;
   switch (state.status) {
     case 'opening':
-      return <SplashScreen />;
+      return <RunningApp key={state.serial} relaunch={relaunch} />;
     case 'ready':
-      return <RunningApp app={state.app} bank={state.bank} relaunch={relaunch} />;
+      return <RunningApp key={state.serial} launched={state} relaunch={relaunch} />;
     case 'no-records':
       return (
         <Frame>
@@ -45,11 +35,14 @@ function Stage({ services, relaunch }: { services: Services; relaunch(): void })
   }
 }
 
-export function App({ services }: { services: Services }): ReactElement {
-  const [launches, relaunch] = useReducer((count: number) => count + 1, 0);
-  return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <Stage key={launches} services={services} relaunch={relaunch} />
-    </SafeAreaProvider>
-  );
+/** Begins the launch, and returns the root component. */
+export function createApp(services: Services): () => ReactElement {
+  const launcher = startLauncher(services);
+  return function App() {
+    return (
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <Stage services={services} launcher={launcher} />
+      </SafeAreaProvider>
+    );
+  };
 }

@@ -1,6 +1,6 @@
 import { useLocales } from 'expo-localization';
 import { StatusBar } from 'expo-status-bar';
-import { useLayoutEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useInsertionEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, useColorScheme, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -25,7 +25,7 @@ export function Frame({
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const { beyond, ground } = PALETTES[scheme];
   const { bottom } = useSafeAreaInsets();
-  useLayoutEffect(() => {
+  useInsertionEffect(() => {
     if (Platform.OS === 'web') document.documentElement.lang = language;
   }, [language]);
   return (

@@ -1,8 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo, type ReactElement } from 'react';
+import { memo, use, type ReactElement } from 'react';
 
+import { AppContext } from '../context/app';
 import type { StackRoutes, TabRoutes } from '../context/routes';
 import { AnalysisScreen } from '../features/analysis/AnalysisScreen';
 import { FieldScreen } from '../features/analysis/FieldScreen';
@@ -25,11 +26,16 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+/** The navigators are built before the records are open, and a tab's screen only after. */
+function OnceOpen({ children }: { children: ReactElement }): ReactElement | null {
+  return use(AppContext) && children;
+}
+
 function Tabs(): ReactElement {
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={sceneLayout}
+      screenLayout={(props) => <OnceOpen>{sceneLayout(props)}</OnceOpen>}
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Home" component={HomeScreen} />

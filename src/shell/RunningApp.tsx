@@ -1,51 +1,34 @@
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { accessTo } from '../bank/access';
-import type { Bank } from '../bank/bank';
-import { AccessContext, AppContext, useApp, type AppParts } from '../context/app';
+import { AccessContext, AppContext } from '../context/app';
 import { useObserved } from '../context/useObserved';
-import { derived } from '../domain/observable';
-import { studiedOn } from '../domain/studyDays';
-import { useStrings } from '../strings/strings';
-import { onForeground } from './foreground';
+import { NO_ENTITLEMENT } from '../domain/entitlement';
+import { variable } from '../domain/observable';
+import { DEFAULT_SETTINGS } from '../domain/settings';
 import { Frame } from './Frame';
+import type { Launched } from './launch';
 import { Navigation } from './Navigation';
 import { SaveFailure } from './SaveFailure';
+import { SplashScreen } from './SplashScreen';
 import { CrashScreen } from './TroubleScreens';
+import { Upkeep } from './Upkeep';
 
-/** Keeps the entitlement and the scheduled reminders up to date, whatever screen is shown. */
-function Upkeep(): null {
-  const { records, reminder, storefront, today } = useApp();
-  const { reminderOn, reminderTime } = useObserved(records.settings);
-  const date = useObserved(today);
-  const studiedToday = useObserved(
-    useMemo(() => derived(records.studyDays, (days) => studiedOn(days, date)), [records, date]),
-  );
-  const { text } = useStrings().reminder;
+const UNTIL_OPEN = { settings: variable(DEFAULT_SETTINGS), entitlement: variable(NO_ENTITLEMENT) };
 
-  useEffect(() => storefront.start(), [storefront]);
-  useEffect(() => onForeground(storefront.check), [storefront]);
-  useEffect(() => {
-    const sync = (): void => void reminder.sync(text);
-    sync();
-    return onForeground(sync);
-  }, [reminder, text, reminderOn, reminderTime.hour, reminderTime.minute, studiedToday]);
-  return null;
+interface Props {
+  /** Absent while the records open. The navigators are built meanwhile, under the splash screen. */
+  launched?: Launched;
+  relaunch(): void;
 }
 
-export function RunningApp({
-  app,
-  bank,
-  relaunch,
-}: {
-  app: AppParts;
-  bank: Bank;
-  relaunch(): void;
-}): ReactElement {
-  const settings = useObserved(app.records.settings);
-  const { premium } = useObserved(app.records.entitlement);
-  const access = useMemo(() => accessTo(bank, premium), [bank, premium]);
+export function RunningApp({ launched, relaunch }: Props): ReactElement {
+  const { app = null, bank = null, validated } = launched ?? {};
+  const records = app?.records ?? UNTIL_OPEN;
+  const settings = useObserved(records.settings);
+  const { premium } = useObserved(records.entitlement);
+  const access = useMemo(() => bank && accessTo(bank, premium), [bank, premium]);
   return (
     <AppContext value={app}>
       <AccessContext value={access}>
@@ -53,9 +36,10 @@ export function RunningApp({
           <ErrorBoundary FallbackComponent={CrashScreen}>
             <Navigation />
           </ErrorBoundary>
-          <SaveFailure relaunch={relaunch} />
-          <Upkeep />
+          {app && <SaveFailure relaunch={relaunch} />}
+          {validated && <Upkeep />}
         </Frame>
+        {!app && <SplashScreen />}
       </AccessContext>
     </AppContext>
   );

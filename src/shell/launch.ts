@@ -7,9 +7,17 @@ import { createReminder } from '../reminder/reminder';
 import type { Services } from '../services/services';
 import { observeToday } from './today';
 
+export interface Launched {
+  status: 'ready';
+  app: AppParts;
+  bank: Bank;
+  /** False for Home's first frame, in which nothing may be written: the file could be damaged. */
+  validated: boolean;
+}
+
 export type Launch =
   | { status: 'opening' }
-  | { status: 'ready'; app: AppParts; bank: Bank }
+  | Launched
   | { status: 'no-records'; fault: StorageFault }
   | { status: 'no-bank'; error: unknown };
 
@@ -37,9 +45,14 @@ export async function launch(services: Services): Promise<Launch> {
     await records.value.close();
     return { status: 'no-bank', error: bank.reason };
   }
-  return { status: 'ready', app: assemble(services, records.value), bank: bank.value };
+  return {
+    status: 'ready',
+    app: assemble(services, records.value),
+    bank: bank.value,
+    validated: false,
+  };
 }
 
 export async function shutDown(launched: Launch): Promise<void> {
-  if (launched.status === 'ready') await launched.app.records.close();
+  if (launched.status === 'ready') await launched.app.records.close().catch(() => {});
 }

@@ -43,10 +43,14 @@ test('records from a newer version ask for an update, and offer no repair', asyn
   expect(['Update the app', 'Repair records'].map(shows)).toEqual([true, false]);
 });
 
-test('damaged records are repaired from the launch screen', async () => {
+test('damaged records are not written to, and are repaired from the launch screen', async () => {
   const phone = await afterOneAnswer();
+  await tap('home');
   phone.database.query("UPDATE stats SET json = '{'");
+  phone.passDays(0.1);
+  phone.database.before = jest.fn();
   await phone.launch();
+  expect(phone.database.before).not.toHaveBeenCalledWith('BEGIN');
   await tapRole('button', 'Repair records');
   await tap('confirm');
   expect(shows('1 answer recovered')).toBe(true);
@@ -78,13 +82,14 @@ test('a file that stops taking writes is repaired in place, with the unsaved ans
   expectFigure('answered-today', 2);
 });
 
-test('an app that is remounted in mid-save waits for that save', async () => {
+test('an app that is remounted in mid-save loses nothing', async () => {
   const phone = await afterOneAnswer();
   await tap('next');
   phone.database.before = (sql) =>
     sql.startsWith('INSERT') && new Promise((slowly) => setTimeout(slowly, 500));
   await tap('choice-0');
   await phone.remount();
-  await wait(10_000);
   expectFigure('answered-today', 2);
+  await wait(10_000);
+  expect(phone.attempts()).toHaveLength(2);
 });

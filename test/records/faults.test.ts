@@ -200,6 +200,12 @@ describe('a damaged file', () => {
     expect((await repaired(device)).copy.attempts()).toHaveLength(300);
   });
 
+  test('with a table gone is refused, not taken for empty', async () => {
+    const { device, records: before } = await deviceWith(300);
+    device.database.query('DROP TABLE studyDays');
+    expect(snapshot((await repaired(device)).records)).toEqual(snapshot(before));
+  });
+
   test('with its end cut off keeps the attempts and premium', async () => {
     const { device } = await deviceWith(1000);
     const { copy, records } = await repaired(device, (bytes) => bytes.subarray(0, -PAGE));

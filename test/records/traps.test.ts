@@ -38,7 +38,7 @@ describe('the ways in which tinybase can lose data', () => {
     const writes = [];
     device.database.before = (sql) => {
       if (/^(INSERT|DELETE|DROP|ALTER)/.test(sql)) writes.push(sql);
-      if (/FROM"stats"/.test(sql)) throw new Error('disk I/O error');
+      if (/FROM stats/.test(sql)) throw new Error('disk I/O error');
     };
     await expect(device.open()).rejects.toThrow('disk I/O error');
     expect(writes).toEqual([]);

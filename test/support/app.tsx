@@ -5,7 +5,7 @@ import { createAdMob } from '../../platform/ads/adMob';
 import { owner } from '../../platform/owner';
 import { createStorePurchases } from '../../platform/store/storePurchases';
 import { content } from '../../src/bank/content';
-import { App } from '../../src/shell/App';
+import { createApp } from '../../src/shell/App';
 import { createFakeAdLibrary } from '../ads/fakeAdLibrary';
 import { createFakeNativeStore } from '../store/fakeNativeStore';
 import { bank } from './bank';
@@ -50,6 +50,7 @@ export function createPhone({ paid = false, platform = 'ios' } = {}) {
       schedule: jest.fn(async () => {}),
     },
   };
+  let App;
   let running;
   return Object.assign(device, {
     store,
@@ -58,19 +59,16 @@ export function createPhone({ paid = false, platform = 'ios' } = {}) {
     /** Kills the app if it is running, and starts it. */
     launch() {
       device.database.kill();
+      App = createApp({
+        ...services,
+        purchases: createStorePurchases(store),
+        ads: createAdMob(adLibrary),
+      });
       return this.remount();
     },
     async remount() {
       running?.unmount();
-      running = render(
-        <App
-          services={{
-            ...services,
-            purchases: createStorePurchases(store),
-            ads: createAdMob(adLibrary),
-          }}
-        />,
-      );
+      running = render(<App />);
       await wait();
       await wait();
     },

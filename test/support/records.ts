@@ -16,9 +16,11 @@ export function createDevice(seed = 1) {
     random: seededRandom(seed),
     passDays: (days) => (device.time = new Date(device.time.getTime() + days * 86_400_000)),
     /** Kills the app if it is running, and opens the records. */
-    open() {
+    async open() {
       device.database.kill();
-      return openRecords(device);
+      const records = await openRecords(device);
+      records.validateStats();
+      return records;
     },
     attempts: () => device.database.query('SELECT * FROM attempts ORDER BY rowid'),
   };

@@ -5,8 +5,10 @@ import { usableMode } from '../../bank/access';
 import { useAccess, useApp } from '../../context/app';
 import { useObserved } from '../../context/useObserved';
 import { useStart } from '../../context/useStart';
+import { variable } from '../../domain/observable';
 import type { FieldId } from '../../domain/question';
 import { sessionLength, type Selection } from '../../domain/selection';
+import type { Stats } from '../../domain/stat';
 import { useStrings } from '../../strings/strings';
 import { Button } from '../../ui/Button';
 import { SwitchRow } from '../../ui/Row';
@@ -18,11 +20,13 @@ import { ModePicker } from './ModePicker';
 import { PlanCard } from './PlanCard';
 import { ResumeCards } from './ResumeCards';
 
+/** Only the weak mode's length depends on the questions' totals, which launch has yet to read. */
+const NO_STATS = variable<Stats>(new Map());
+
 export function HomeScreen(): ReactElement {
   const { records } = useApp();
   const access = useAccess();
   const settings = useObserved(records.settings);
-  const stats = useObserved(records.stats);
   const start = useStart();
   const t = useStrings();
   // An empty selection is never saved, so it lives only here.
@@ -33,6 +37,8 @@ export function HomeScreen(): ReactElement {
     fieldIds: cleared ? [] : settings.lastFieldIds,
     wrongFirst: settings.wrongFirst,
   };
+
+  const stats = useObserved(selection.mode === 'weak' ? records.stats : NO_STATS);
 
   function selectFields(lastFieldIds: FieldId[]): void {
     setCleared(lastFieldIds.length === 0);
