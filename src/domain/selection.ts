@@ -42,7 +42,8 @@ export function wrongFirst<T extends { id: string }>(
     if (!places.has(place)) places.set(place, []);
     places.get(place)!.push(item);
   }
-  return [...Float64Array.from(places.keys()).sort()].flatMap((place) => places.get(place)!);
+  // From an array: Hermes is reported to make an empty typed array from an iterator.
+  return [...new Float64Array([...places.keys()]).sort()].flatMap((place) => places.get(place)!);
 }
 
 export function lastAnswerIn(stats: Stats): LastAnswerOf {

@@ -62,6 +62,8 @@ async function load(sql: Sql): Promise<Tables> {
     const rows = await readRows(sql, name);
     return [name, Object.fromEntries(rows.map(({ id, row }) => [id, row]))];
   });
+  // A failure closes the file, which on a phone would free a statement that is still running.
+  await Promise.allSettled(tables);
   return Object.fromEntries(await Promise.all(tables));
 }
 

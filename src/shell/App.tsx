@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useObserved } from '../context/useObserved';
@@ -39,6 +39,7 @@ function Stage({ services, launcher }: { services: Services; launcher: Launcher 
 export function createApp(services: Services): () => ReactElement {
   const launcher = startLauncher(services);
   return function App() {
+    useLayoutEffect(() => launcher.onMount(), []);
     return (
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <Stage services={services} launcher={launcher} />

@@ -8,12 +8,10 @@ export interface Launcher {
   /** `serial` changes when the records are closed, and no screen may outlast that. */
   state: Observable<Launch & { serial: number }>;
   relaunch(): void;
+  onMount(): void;
 }
 
-/**
- * Launches at once, so that the database opens while React starts. The records outlive the views,
- * which Android remounts in the same process when the system's font size changes.
- */
+/** Launches at once, so that the database opens while React starts. */
 export function startLauncher(services: Services): Launcher {
   const state = variable<Launch & { serial: number }>({ status: 'opening', serial: 0 });
   const show = (next: Launch): void => state.set({ ...next, serial: state.get().serial });
@@ -38,11 +36,20 @@ export function startLauncher(services: Services): Launcher {
     }
   }
 
+  function relaunch(): void {
+    if (state.get().status !== 'opening') void stop().then(start);
+  }
+
   void start();
+  let wasMounted = false;
   return {
     state,
-    relaunch() {
-      if (state.get().status !== 'opening') void stop().then(start);
+    relaunch,
+    onMount() {
+      // Android remounts the app, in the same process, when the system's font size changes. That
+      // may have cut off a repair before it could move the app to the new file.
+      if (wasMounted) relaunch();
+      wasMounted = true;
     },
   };
 }

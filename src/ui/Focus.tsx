@@ -18,7 +18,7 @@ export function Focus({ style, ...rest }: ViewProps): ReactElement {
   return (
     <View
       ref={view}
-      accessible
+      accessible={seen}
       {...(Platform.OS === 'web' && { tabIndex: -1 })}
       style={[styles.unringed, style]}
       {...rest}

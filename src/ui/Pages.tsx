@@ -59,9 +59,13 @@ export function Pages({ pages }: { pages: [ReactElement, ...ReactElement[]] }): 
   const prepared = useDeferredValue(painted);
   const [expected, expect] = useState<string>();
   const isCurrent = ({ key }: ReactElement): boolean => key === current.key;
+  // In a fixed order, since a phone reorders views by detaching them, the one on screen included.
+  const slots = [...(prepared?.some(isCurrent) ? prepared : [current])].sort((a, b) =>
+    a.key! < b.key! ? -1 : 1,
+  );
   return (
     <ExpectContext value={expect}>
-      {(prepared?.some(isCurrent) ? prepared : [current]).map((page) => (
+      {slots.map((page) => (
         <Slot
           key={page.key}
           shown={isCurrent(page)}

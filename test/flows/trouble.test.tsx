@@ -89,7 +89,21 @@ test('an app that is remounted in mid-save loses nothing', async () => {
     sql.startsWith('INSERT') && new Promise((slowly) => setTimeout(slowly, 500));
   await tap('choice-0');
   await phone.remount();
-  expectFigure('answered-today', 2);
   await wait(10_000);
+  expectFigure('answered-today', 2);
   expect(phone.attempts()).toHaveLength(2);
+});
+
+test('an app that is remounted in mid-repair goes on in the new file', async () => {
+  const phone = await afterOneAnswer();
+  await tap('next');
+  phone.database.before = failWith('disk I/O error');
+  await tap('choice-0');
+  phone.database.before = () => {};
+  await tapRole('button', 'Repair records');
+  await tap('confirm');
+  await phone.remount();
+  await tap('resume', 'choice-0');
+  await phone.launch();
+  expectFigure('answered-today', 3);
 });

@@ -112,6 +112,18 @@ test('a read error at any step of launch is reported, and the next launch finds 
   expect(steps).toBeGreaterThan(5);
 });
 
+test('a launch that fails closes the file only once its other reads are over', async () => {
+  const { device } = await deviceWith(20);
+  const openWhenRead = [];
+  device.database.before = async (sql) => {
+    if (sql.includes('FROM stats')) throw new Error('disk I/O error');
+    await new Promise((slowly) => setTimeout(slowly, 5));
+    if (sql.startsWith('SELECT')) openWhenRead.push(device.database.query('SELECT 1').length === 1);
+  };
+  expect(await launchFault(device)).toBe('unknown');
+  expect(openWhenRead).toEqual([true, true, true]);
+});
+
 test('an import that fails at any step changes nothing, in memory or on disk', async () => {
   const { device, records } = await deviceWith(120);
   const before = snapshot(records);

@@ -1,9 +1,10 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { use, useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { MOCK_MINUTES } from '../../domain/session';
 import { stopwatchText } from '../../strings/dates';
 import { useStrings } from '../../strings/strings';
+import { SeenContext } from '../../ui/pageContext';
 import { Tag } from '../../ui/Tag';
 import type { Stopwatch } from './useStopwatch';
 
@@ -24,7 +25,7 @@ export function MockClock({ stopwatch }: { stopwatch: Stopwatch }): ReactElement
   }, [stopwatch]);
   const text = `${stopwatchText(elapsed)} / ${stopwatchText(REFERENCE_MS)}`;
   return (
-    <View accessible role="timer" aria-label={`${t.quiz.elapsed} ${text}`}>
+    <View accessible={use(SeenContext)} role="timer" aria-label={`${t.quiz.elapsed} ${text}`}>
       <Tag icon="timer" text={text} colour={elapsed > REFERENCE_MS ? 'signal' : 'onBand'} />
     </View>
   );
