@@ -26,7 +26,10 @@ export function startLauncher(services: Services): Launcher {
     const launched = await launch(services);
     show(launched);
     if (launched.status !== 'ready') return;
+    const { serial } = state.get();
     await new Promise<void>(afterPaint);
+    // A relaunch may have closed these records meanwhile.
+    if (state.get().serial !== serial) return;
     try {
       launched.app.records.validateStats();
       show({ ...launched, validated: true });
