@@ -25,25 +25,20 @@ const MODE_COUNTS: Record<PickerMode, number> = {
   weak: Infinity,
 };
 
-/** Further from 1970 than any year of four digits. */
-const AEON_MS = 1e15;
-
 /** Last answered wrong (oldest first), then unseen (at random), then last right (oldest first). */
 export function wrongFirst<T extends { id: string }>(
   pool: readonly T[],
   lastAnswerOf: LastAnswerOf,
   random: Random,
 ): T[] {
-  // One number for each place in the order, since sorting numbers runs no script for each pair.
-  const places = new Map<number, T[]>();
-  for (const item of shuffled(pool, random)) {
-    const last = lastAnswerOf(item.id);
-    const place = last ? Date.parse(last.answeredAt) + (last.correct ? AEON_MS : -AEON_MS) : 0;
-    if (!places.has(place)) places.set(place, []);
-    places.get(place)!.push(item);
-  }
-  // From an array: Hermes is reported to make an empty typed array from an iterator.
-  return [...new Float64Array([...places.keys()]).sort()].flatMap((place) => places.get(place)!);
+  return shuffled(pool, random)
+    .map((item) => {
+      const last = lastAnswerOf(item.id);
+      if (!last) return { item, rank: 1, time: 0 };
+      return { item, rank: last.correct ? 2 : 0, time: Date.parse(last.answeredAt) };
+    })
+    .sort((a, b) => a.rank - b.rank || a.time - b.time)
+    .map(({ item }) => item);
 }
 
 export function lastAnswerIn(stats: Stats): LastAnswerOf {
