@@ -37,3 +37,10 @@ export function derived<S, T>(source: Observable<S>, derive: (value: S) => T): O
     },
   };
 }
+
+/** An observable that is made only when it is first read or followed. */
+export function lazy<T>(create: () => Observable<T>): Observable<T> {
+  let made: Observable<T> | undefined;
+  const source = (): Observable<T> => (made ??= create());
+  return { get: () => source().get(), subscribe: (onChange) => source().subscribe(onChange) };
+}

@@ -2,7 +2,7 @@ import type { Store } from 'tinybase/store';
 import * as v from 'valibot';
 
 import type { Entitlement } from '../domain/entitlement';
-import { derived, variable, type Observable } from '../domain/observable';
+import { derived, lazy, variable, type Observable } from '../domain/observable';
 import type { MockResult } from '../domain/score';
 import type { Session } from '../domain/session';
 import type { Settings } from '../domain/settings';
@@ -35,14 +35,13 @@ export interface Views {
 
 function tableView<T>(store: Store, table: Table<T>): Observable<ReadonlyMap<string, T>> {
   const read = (id: string): unknown => table.fromRow(store.getRow(table.name, id), id);
-  let records: Map<string, T> | undefined;
+  let records = new Map(
+    store.getRowIds(table.name).map((id) => [id, v.parse(table.schema, read(id))]),
+  );
   const changed = new Set<string>();
   store.addRowListener(table.name, null, (_store, _table, id) => changed.add(id));
   return {
     get() {
-      records ??= new Map(
-        store.getRowIds(table.name).map((id) => [id, v.parse(table.schema, read(id))]),
-      );
       if (changed.size === 0) return records;
       records = new Map(records);
       for (const id of changed) {
@@ -75,16 +74,13 @@ function singleView<T>(
  * alone waits to do so until it is first read.
  */
 export function createViews(store: Store): Views {
-  const views: Views = {
+  return {
     openSessions: tableView(store, OPEN_SESSIONS),
-    stats: derived(tableView(store, STATS), fromStatRows),
+    stats: lazy(() => derived(tableView(store, STATS), fromStatRows)),
     studyDays: tableView(store, STUDY_DAYS),
     streak: singleView(store, STREAK),
     mocks: singleView(store, MOCKS),
     settings: singleView(store, SETTINGS),
     entitlement: singleView(store, ENTITLEMENT),
   };
-  views.openSessions.get();
-  views.studyDays.get();
-  return views;
 }
