@@ -1,4 +1,4 @@
-import { use, useEffect, useState, type ReactElement } from 'react';
+import { use, useEffect, useReducer, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { MOCK_MINUTES } from '../../domain/session';
@@ -13,16 +13,12 @@ const REFERENCE_MS = MOCK_MINUTES * 60_000;
 /** Elapsed time against the exam's length. It never ends the mock. */
 export function MockClock({ stopwatch }: { stopwatch: Stopwatch }): ReactElement {
   const t = useStrings();
-  const [elapsed, setElapsed] = useState(stopwatch.total);
+  const [, tick] = useReducer((ticks: number) => ticks + 1, 0);
+  const elapsed = stopwatch.total();
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
-    const tick = (): void => {
-      setElapsed(stopwatch.total());
-      timer = setTimeout(tick, Math.max(250, 1000 - (stopwatch.total() % 1000)));
-    };
-    tick();
+    const timer = setTimeout(tick, Math.max(250, 1000 - (elapsed % 1000)));
     return () => clearTimeout(timer);
-  }, [stopwatch]);
+  });
   const text = `${stopwatchText(elapsed)} / ${stopwatchText(REFERENCE_MS)}`;
   return (
     <View accessible={use(SeenContext)} role="timer" aria-label={`${t.quiz.elapsed} ${text}`}>

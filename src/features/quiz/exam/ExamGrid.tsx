@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { unanswered, type Session, type SessionItem } from '../../../domain/session';
+import type { Session, SessionItem } from '../../../domain/session';
 import { useStrings } from '../../../strings/strings';
 import { Focus } from '../../../ui/Focus';
 import { Icon } from '../../../ui/Icon';
@@ -15,13 +15,13 @@ import { Touchable } from '../../../ui/Touchable';
 interface Props {
   session: Session;
   items: SessionItem[];
+  blanks: SessionItem[];
   onOpen(item: SessionItem): void;
 }
 
-export function ExamGrid({ session, items, onOpen }: Props): ReactElement {
+export function ExamGrid({ session, items, blanks, onOpen }: Props): ReactElement {
   const styles = useStyles();
   const { exam } = useStrings();
-  const blanks = unanswered(session, items);
   const marked = items.filter(({ question }) => session.exam?.marked.includes(question.id));
   return (
     <Body>

@@ -52,7 +52,7 @@ export function ExamRun({
   const grid = (
     <Screen key="grid">
       <QuizBand items={items} item={item} clock={stopwatch} exit="close" />
-      <ExamGrid session={session} items={items} onOpen={open} />
+      <ExamGrid session={session} items={items} blanks={left} onOpen={open} />
       <Footer>
         <View style={layout.row}>
           <Button
